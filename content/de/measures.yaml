@@ -5,7 +5,7 @@
   steps:
     - text: Halte kurz inne. Die Angst darf bleiben, während du dich umschaust.
       seconds: 10
-    - text: 'Nenne fünf Dinge, die du siehst, jedes mit einem Detail: die blaue Tasse, die zerkratzte Tür.'
+    - text: "Nenne fünf Dinge, die du siehst, jedes mit einem Detail: die blaue Tasse, die zerkratzte Tür."
       seconds: 30
     - text: Berühre vier Dinge. Sind sie rau oder glatt, warm oder kühl?
       seconds: 25
@@ -49,7 +49,7 @@
   summary: Lass die Angst steigen und wieder sinken, ohne zu kämpfen.
   icon: waves
   steps:
-    - text: 'Sag dir: „Da kommt eine Welle. Ich muss sie nicht aufhalten.“'
+    - text: "Sag dir: „Da kommt eine Welle. Ich muss sie nicht aufhalten.“"
       seconds: 15
     - text: Wie hoch ist sie gerade, von 0 bis 10?
       seconds: 15
@@ -61,7 +61,7 @@
       seconds: 30
     - text: Lass Zeit vergehen. Mehr ist nicht zu tun.
       seconds: 35
-    - text: 'Wie hoch ist die Welle jetzt? Höher, niedriger oder gleich: Alles ist in Ordnung.'
+    - text: "Wie hoch ist die Welle jetzt? Höher, niedriger oder gleich: Alles ist in Ordnung."
       seconds: 15
     - text: Du bist dabeigeblieben. Wende dich wieder deinem Tag zu, in deinem Tempo.
       seconds: 15
@@ -83,9 +83,9 @@
       seconds: 15
     - text: Lass einen kleinen, leisen Atemzug durch die Nase einströmen.
       seconds: 15
-    - text: 'Zähl mit: auf drei ein, auf vier aus. Ohne die Luft anzuhalten.'
+    - text: "Zähl mit: auf drei ein, auf vier aus. Ohne die Luft anzuhalten."
       seconds: 30
-    - text: 'Wenn es leichtfällt: auf vier ein, auf sechs aus. Langsamer, aber nicht tiefer.'
+    - text: "Wenn es leichtfällt: auf vier ein, auf sechs aus. Langsamer, aber nicht tiefer."
       seconds: 40
     - text: Hör auf zu zählen. Dein Atem macht von allein weiter.
       seconds: 10
@@ -103,15 +103,15 @@
   summary: Finde schlichte Worte für das, was passiert, und gewinne etwas Abstand.
   icon: tag
   steps:
-    - text: 'Benenne das Gefühl, still oder laut: „Das ist Angst.“'
+    - text: "Benenne das Gefühl, still oder laut: „Das ist Angst.“"
       seconds: 15
-    - text: 'Benenne eine Empfindung, ganz sachlich: „Warmes Gesicht.“ „Kribbelnde Hände.“'
+    - text: "Benenne eine Empfindung, ganz sachlich: „Warmes Gesicht.“ „Kribbelnde Hände.“"
       seconds: 15
-    - text: 'Benenne den Gedanken. Beginne mit: „Ich habe den Gedanken, dass …“'
+    - text: "Benenne den Gedanken. Beginne mit: „Ich habe den Gedanken, dass …“"
       seconds: 20
-    - text: 'Benenne den Drang: weggehen, nachprüfen, festhalten. Du kannst ihn bemerken, ohne ihm zu folgen.'
+    - text: "Benenne den Drang: weggehen, nachprüfen, festhalten. Du kannst ihn bemerken, ohne ihm zu folgen."
       seconds: 20
-    - text: 'Benenne jetzt deine Entscheidung: „Ich habe Angst, und ich werde jetzt …“'
+    - text: "Benenne jetzt deine Entscheidung: „Ich habe Angst, und ich werde jetzt …“"
       seconds: 20
   practiceAdvice: >-
     Übe mit alltäglichen Gefühlen, auch mit angenehmen. Wähle Worte, die beschreiben, statt
@@ -132,7 +132,7 @@
       seconds: 30
     - text: Was könnte noch eine Rolle spielen? Denk an Stress, Kaffee, Hitze oder eine kurze Nacht.
       seconds: 30
-    - text: 'Finde einen faireren Satz, den du glauben kannst. Etwa: „Ich kenne das, und es ging vorbei.“'
+    - text: "Finde einen faireren Satz, den du glauben kannst. Etwa: „Ich kenne das, und es ging vorbei.“"
       seconds: 30
     - text: Lass es damit gut sein. Was würdest du jetzt tun, wenn dieser Satz stimmt?
       seconds: 20
@@ -221,9 +221,9 @@
   steps:
     - text: Wenn es dir angenehm ist, leg eine Hand auf den anderen Arm.
       seconds: 15
-    - text: 'Gesteh dir zu, wie es ist: „Das ist gerade wirklich schwer.“'
+    - text: "Gesteh dir zu, wie es ist: „Das ist gerade wirklich schwer.“"
       seconds: 15
-    - text: 'Erinnere dich: „Viele Menschen kennen dieses Gefühl. Es ist keine Schwäche.“'
+    - text: "Erinnere dich: „Viele Menschen kennen dieses Gefühl. Es ist keine Schwäche.“"
       seconds: 15
     - text: Was würdest du einem lieben Menschen sagen, dem es so geht?
       seconds: 20
@@ -244,7 +244,7 @@
       seconds: 15
     - text: Was hast du gerade getan, als die Angst kam?
       seconds: 15
-    - text: 'Wähle den kleinsten nächsten Schritt: ein Teil in den Korb, eine Zeile der E-Mail.'
+    - text: "Wähle den kleinsten nächsten Schritt: ein Teil in den Korb, eine Zeile der E-Mail."
       seconds: 15
     - text: Mach ihn jetzt, ohne Eile. Zittrig zählt auch.
       seconds: 30

@@ -4,7 +4,7 @@
 
 - number: 2
   title: Muster erkennen
-  summary: 'Schau neugierig hin: Wann kommt die Angst, was sagt sie voraus, und was passiert wirklich?'
+  summary: "Schau neugierig hin: Wann kommt die Angst, was sagt sie voraus, und was passiert wirklich?"
 
 - number: 3
   title: Für die Welle üben

@@ -20,7 +20,7 @@
       pauseS: 6
     - text: Vielleicht rast dein Herz, vielleicht zitterst du. Du musst das nicht abstellen.
       pauseS: 7
-    - text: 'Sag dir, wenn du magst: „Die Angst darf da sein.“'
+    - text: "Sag dir, wenn du magst: „Die Angst darf da sein.“"
       pauseS: 8
     - text: Denk an ein kleines Boot auf einer Welle. Es hebt sich und senkt sich wieder.
       pauseS: 7
@@ -60,7 +60,7 @@
       pauseS: 18
     - text: Du hast diese Minuten durchgestanden. Das warst du selbst.
       pauseS: 5
-    - text: 'Auch wenn noch Angst da ist: Du hast nichts falsch gemacht. Manche Wellen brauchen länger.'
+    - text: "Auch wenn noch Angst da ist: Du hast nichts falsch gemacht. Manche Wellen brauchen länger."
       pauseS: 5
     - text: Du kannst neu beginnen oder jemanden anrufen. Ist etwas anders als sonst, hol ärztliche Hilfe.
       pauseS: 5
@@ -87,7 +87,7 @@
       pauseS: 6
     - text: Vielleicht schwitzt, frierst oder zitterst du. Lass deinem Körper seine Zeit.
       pauseS: 8
-    - text: 'Sag dir, wenn du magst: „Ich lasse das vorüberziehen.“'
+    - text: "Sag dir, wenn du magst: „Ich lasse das vorüberziehen.“"
       pauseS: 8
     - text: Wie stark ist die Angst, von null bis zehn? Es genügt, das zu bemerken.
       pauseS: 10
@@ -148,5 +148,5 @@
       pauseS: 8
     - text: Du kannst neu beginnen oder jemanden um Hilfe bitten.
       pauseS: 5
-    - text: 'Wie es auch weitergeht: Du hast dir Zeit gegeben. Das ist eine Zeile im Tagebuch wert.'
+    - text: "Wie es auch weitergeht: Du hast dir Zeit gegeben. Das ist eine Zeile im Tagebuch wert."
       pauseS: 5

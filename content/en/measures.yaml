@@ -5,7 +5,7 @@
   steps:
     - text: Pause where you are. The fear can stay while you look around.
       seconds: 10
-    - text: 'Name five things you can see. Give each a detail: a blue mug, a scuffed door.'
+    - text: "Name five things you can see. Give each a detail: a blue mug, a scuffed door."
       seconds: 30
     - text: Touch four things. Are they rough or smooth, warm or cool?
       seconds: 25
@@ -30,7 +30,7 @@
   steps:
     - text: Sitting or standing, put both feet flat on the floor.
       seconds: 10
-    - text: 'Press down gently: heels first, then toes. Feel the floor press back.'
+    - text: "Press down gently: heels first, then toes. Feel the floor press back."
       seconds: 15
     - text: Shift your weight a little to the left, then to the right.
       seconds: 10
@@ -49,7 +49,7 @@
   summary: Let fear rise, peak and fall without a struggle.
   icon: waves
   steps:
-    - text: 'Tell yourself: “Here is a wave. I don’t have to stop it.”'
+    - text: "Tell yourself: “Here is a wave. I don’t have to stop it.”"
       seconds: 15
     - text: How high is it right now, from 0 to 10?
       seconds: 15
@@ -83,7 +83,7 @@
       seconds: 15
     - text: Let a small, quiet breath come in through your nose.
       seconds: 15
-    - text: 'Count along: in for three, out for four. No need to hold.'
+    - text: "Count along: in for three, out for four. No need to hold."
       seconds: 30
     - text: If it comes easily, try in for four, out for six. Slower, but no bigger.
       seconds: 40
@@ -103,15 +103,15 @@
   summary: Put plain words to what is happening and gain a little distance.
   icon: tag
   steps:
-    - text: 'Name the feeling, silently or aloud: “This is fear.”'
+    - text: "Name the feeling, silently or aloud: “This is fear.”"
       seconds: 15
-    - text: 'Name one sensation as a reporter would: “Warm face.” “Tingling hands.”'
+    - text: "Name one sensation as a reporter would: “Warm face.” “Tingling hands.”"
       seconds: 15
-    - text: 'Name the thought, starting with: “I’m having the thought that…”'
+    - text: "Name the thought, starting with: “I’m having the thought that…”"
       seconds: 20
-    - text: 'Name the urge: to leave, to check, to hold on. You can notice it without following it.'
+    - text: "Name the urge: to leave, to check, to hold on. You can notice it without following it."
       seconds: 20
-    - text: 'Now name your choice: “I feel afraid, and I’m going to…”'
+    - text: "Now name your choice: “I feel afraid, and I’m going to…”"
       seconds: 20
   practiceAdvice: >-
     Practise on everyday feelings, pleasant ones too. Choose words that describe rather than
@@ -132,7 +132,7 @@
       seconds: 30
     - text: What else might be playing a part? Think of stress, coffee, heat or a short night.
       seconds: 30
-    - text: 'Find a fairer sentence that you can believe, such as: “I’ve felt this before, and it passed.”'
+    - text: "Find a fairer sentence that you can believe, such as: “I’ve felt this before, and it passed.”"
       seconds: 30
     - text: Leave the debate there. What would you do next if that sentence were true?
       seconds: 20
@@ -221,9 +221,9 @@
   steps:
     - text: If it feels all right, rest one hand on your other arm.
       seconds: 15
-    - text: 'Admit how it is: “This is really hard right now.”'
+    - text: "Admit how it is: “This is really hard right now.”"
       seconds: 15
-    - text: 'Remind yourself: “Many people know this feeling. It isn’t a weakness.”'
+    - text: "Remind yourself: “Many people know this feeling. It isn’t a weakness.”"
       seconds: 15
     - text: What would you say to a friend who felt this way?
       seconds: 20
@@ -243,7 +243,7 @@
       seconds: 15
     - text: What were you doing before the fear arrived?
       seconds: 15
-    - text: 'Choose the smallest next step: one item in the basket, one line of the email.'
+    - text: "Choose the smallest next step: one item in the basket, one line of the email."
       seconds: 15
     - text: Do it now, without rushing. Shaky counts.
       seconds: 30

@@ -4,7 +4,7 @@
 
 - number: 2
   title: Notice your patterns
-  summary: 'Watch with curiosity: when does fear come, what does it predict, and what really happens?'
+  summary: "Watch with curiosity: when does fear come, what does it predict, and what really happens?"
 
 - number: 3
   title: Practise for the wave

@@ -20,7 +20,7 @@
       pauseS: 6
     - text: Your heart may race, and your hands may shake. You can let them.
       pauseS: 7
-    - text: 'Try saying to yourself: “This fear can be here.”'
+    - text: "Try saying to yourself: “This fear can be here.”"
       pauseS: 8
     - text: Think of a small boat on a wave. It lifts, and it comes down again.
       pauseS: 7
@@ -87,7 +87,7 @@
       pauseS: 6
     - text: You may feel hot, cold or shaky. Let that run its course.
       pauseS: 8
-    - text: 'Try saying to yourself: “I can let this pass through.”'
+    - text: "Try saying to yourself: “I can let this pass through.”"
       pauseS: 8
     - text: How strong is the fear, from nought to ten? Noticing it is enough.
       pauseS: 10
