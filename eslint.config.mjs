@@ -1,0 +1,3 @@
+import { createEslintConfig } from '@leeward/config/eslint.mjs';
+
+export default createEslintConfig(import.meta.dirname);
