@@ -108,6 +108,10 @@ SPECTACULAR_SETTINGS = {
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
         "ErrorCode": "common.errors.ErrorCode",
+        "ActivityKind": "content.choices.ActivityKind",
+        "ChapterGroup": "content.choices.ChapterGroup",
+        "ContentIcon": "content.choices.ContentIcon",
+        "MeditationPalette": "content.choices.MeditationPalette",
     },
 }
 

@@ -1,0 +1,3 @@
+from content.admin import drafts, feedback, illustrations, publications
+
+__all__ = ["drafts", "feedback", "illustrations", "publications"]
