@@ -68,6 +68,13 @@ class User(AbstractBaseUser, PermissionsMixin):
             )
         ]
 
+    def __str__(self) -> str:
+        # The administration log stores this text and outlives the account, so it has no address.
+        return f"User {self.id.hex[:8]}"
+
+    def clean(self) -> None:
+        self.email = User.objects.normalize_email(self.email)
+
     @property
     def is_moderator(self) -> bool:
         return self.role == Role.MODERATOR

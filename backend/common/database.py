@@ -12,3 +12,10 @@ def discard_broken_connections() -> None:
     database = cast(DatabaseWrapper, connections[DEFAULT_DB_ALIAS])
     if database.pool is not None and database.connection is not None and database.connection.broken:
         database.pool.drain()
+
+
+def release_connection() -> None:
+    """Return this thread's connection to the pool before slow work that needs no database."""
+    database = connections[DEFAULT_DB_ALIAS]
+    if not database.in_atomic_block:
+        database.close()

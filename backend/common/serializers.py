@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from common.errors import ErrorCode
+from common.locales import Locale
 
 
 def convert_to_camel_case(name: str) -> str:
@@ -47,3 +48,7 @@ class ApiErrorSerializer(CamelCaseSerializer):
 
 class HealthSerializer(CamelCaseSerializer):
     status = serializers.CharField()
+
+
+class LocaleSerializer(CamelCaseSerializer):
+    locale = serializers.ChoiceField(Locale.choices, default=Locale.EN.value)

@@ -3,16 +3,33 @@
 from pathlib import Path
 from typing import cast
 
+from channels.routing import ProtocolTypeRouter, URLRouter
+from channels.security.websocket import AllowedHostsOriginValidator, WebsocketDenier
 from django.apps import apps
 from django.conf import settings
 from django.core.asgi import get_asgi_application
+from django.urls import path, re_path
 from starlette.middleware.cors import CORSMiddleware
 from starlette.middleware.exceptions import ExceptionMiddleware
 from starlette.routing import Mount, Router
 from starlette.staticfiles import StaticFiles
 from starlette.types import ASGIApp
 
+from chat.consumers import RoomConsumer
 from common.middleware import limit_body_size
+
+
+def create_django_application() -> ASGIApp:
+    socket_routes = [
+        path("rooms/<slug:room_id>/socket", RoomConsumer.as_asgi()),
+        re_path("", WebsocketDenier.as_asgi()),
+    ]
+    return ProtocolTypeRouter(
+        {
+            "http": limit_body_size(cast(ASGIApp, get_asgi_application())),
+            "websocket": AllowedHostsOriginValidator(URLRouter(socket_routes)),
+        }
+    )
 
 
 def create_application() -> ASGIApp:
@@ -31,7 +48,7 @@ def create_application() -> ASGIApp:
             Mount("/media", ExceptionMiddleware(media_files)),
             Mount("/static", ExceptionMiddleware(static_files)),
         ],
-        default=limit_body_size(cast(ASGIApp, get_asgi_application())),
+        default=create_django_application(),
         redirect_slashes=False,
     )
     if settings.CORS_ORIGIN_PATTERN is None:

@@ -9,7 +9,12 @@ admin.site.site_url = None
 
 urlpatterns = [
     path("health", HealthView.as_view()),
+    path("", include("forum.urls")),
+    path("", include("chat.urls")),
+    path("", include("accounts.urls")),
+    path("", include("moderation.urls")),
     path("", include("content.urls")),
+    path("", include("pages.urls")),
     path("admin/", admin.site.urls),
 ]
 

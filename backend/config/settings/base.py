@@ -26,6 +26,11 @@ INSTALLED_APPS = [
     "common",
     "accounts",
     "content",
+    "posts",
+    "forum",
+    "chat",
+    "moderation",
+    "pages",
 ]
 
 MIDDLEWARE = [
@@ -85,13 +90,15 @@ EMAIL_TIMEOUT = 2
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 
 REST_FRAMEWORK = {
-    "DEFAULT_AUTHENTICATION_CLASSES": [],
+    "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["common.parsers.StrictJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "common.error_handlers.handle_exception",
+    # uvicorn resolves X-Forwarded-For for trusted proxies; DRF must not read the header again.
+    "NUM_PROXIES": 0,
     "URL_FORMAT_OVERRIDE": None,
 }
 
@@ -104,10 +111,13 @@ SPECTACULAR_SETTINGS = {
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.hooks.postprocess_schema_enums",
         "common.schema.add_common_errors",
+        "chat.schema.add_socket_frames",
     ],
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
         "ErrorCode": "common.errors.ErrorCode",
+        "ReportReason": "moderation.models.ReportReason",
+        "ReportStatus": "moderation.models.ReportStatus",
         "ActivityKind": "content.choices.ActivityKind",
         "ChapterGroup": "content.choices.ChapterGroup",
         "ContentIcon": "content.choices.ContentIcon",
@@ -121,6 +131,15 @@ CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_CONNECTION_TIMEOUT = 1
 CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, **REDIS_TIMEOUTS}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_BEAT_SCHEDULE = {
+    task: {"task": task, "schedule": interval_s, "options": {"expires": interval_s}}
+    for task, interval_s in [
+        ("moderation.tasks.hide_missed_threads", 60),
+        ("moderation.tasks.clear_expired_mutes", 60),
+        ("accounts.tasks.delete_expired_credentials", 3600),
+        ("common.tasks.delete_expired_rate_limits", 3600),
+    ]
+}
 
 LOGGING = {
     "version": 1,

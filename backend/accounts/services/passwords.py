@@ -1,0 +1,32 @@
+from django.contrib.auth.hashers import check_password, make_password
+from django.db import transaction
+
+from accounts import limits
+from accounts.models import User
+from accounts.services.sessions import revoke_all_sessions
+from common.database import release_connection
+from common.errors import ApiError, ErrorCode
+
+
+def authenticate_with_password(*, email: str, password: str, client_address: str) -> User:
+    limits.SIGN_IN_ATTEMPTS_PER_CLIENT.consume(client_address)
+    # Counted before the check and refunded on success, so that parallel guesses are limited too.
+    limits.WRONG_PASSWORDS_PER_ADDRESS.consume(email)
+    user = User.objects.filter(email=email, is_active=True).first()
+    release_connection()
+    # Django also runs the hasher for an unusable hash, so the duration reveals no account.
+    is_correct = check_password(password, user.password if user else make_password(None))
+    if user is None or not is_correct:
+        raise ApiError(ErrorCode.INVALID_CREDENTIALS, "The e-mail address or password is wrong.")
+    limits.WRONG_PASSWORDS_PER_ADDRESS.refund(email)
+    return user
+
+
+def change_password(*, user: User, password: str, session_id: str) -> None:
+    """Set the password and revoke every session except `session_id`."""
+    limits.PASSWORD_CHANGES_PER_USER.consume(user.email)
+    release_connection()
+    password_hash = make_password(password)
+    with transaction.atomic():
+        User.objects.filter(id=user.id).update(password=password_hash)
+        revoke_all_sessions(user=user, except_session_id=session_id)

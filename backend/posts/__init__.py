@@ -1,0 +1,1 @@
+"""The rules that threads, replies and chat messages share."""
