@@ -13,7 +13,7 @@ function createPlayer(session: AudioSession, options: AudioPlayerOptions): Audio
   }
 
   return {
-    load(uri) {
+    load(source) {
       if (isReleased) return;
       releasePlayback();
       try {
@@ -22,7 +22,7 @@ function createPlayer(session: AudioSession, options: AudioPlayerOptions): Audio
         options.onStatus({ state: 'failed', positionS: 0 });
         return;
       }
-      playback.load(uri);
+      playback.load(source);
     },
     play: () => playback?.play(),
     pause: () => playback?.pause(),

@@ -1,7 +1,7 @@
 import { type AudioStatus, createAudioPlayer } from 'expo-audio';
 
 import type { AudioSession } from './audioSession';
-import type { AudioPlayerOptions, PlaybackStatus } from './types';
+import type { AudioPlayerOptions, MediaSource, PlaybackStatus } from './types';
 import { createWatchdog } from './watchdog';
 
 export const LOAD_TIMEOUT_MS = 15_000;
@@ -37,15 +37,14 @@ export class AudioPlayback {
     this.releaseBackgroundPlayback = this.hasLockScreenControls ? session.retainBackgroundPlayback() : null;
   }
 
-  load(uri: string): void {
-    try {
-      this.player.replace({ uri });
-    } catch {
-      this.reportFailure();
-      return;
-    }
+  load(source: MediaSource): void {
     this.watchdog.restart(LOAD_TIMEOUT_MS);
     this.reportState('loading');
+    try {
+      this.player.replace(source);
+    } catch {
+      this.reportFailure();
+    }
   }
 
   play(): void {
@@ -94,7 +93,7 @@ export class AudioPlayback {
   private async startPlayer(): Promise<void> {
     this.watchdog.restart(STALL_TIMEOUT_MS);
     await Promise.all([this.session.configureAudioMode(), this.pendingSeek]);
-    if (this.isTerminated || this.command !== 'play') return;
+    if (this.isTerminated || this.command === 'pause') return;
     try {
       if (this.hasLockScreenControls) {
         this.player.setActiveForLockScreen(true, { title: this.options.lockScreenTitle });
