@@ -1,0 +1,144 @@
+// The example posts are invented and model-labelled. They guard against regressions and do not
+// measure detection on real posts.
+import { describe, expect, it } from 'vitest';
+
+import { containsCrisisLanguage } from './index';
+
+const CRISIS_POSTS_BY_KIND = {
+  'direct statement': [
+    'Lately I have been feeling suicidal.',
+    'I honestly just really want to die',
+    'Thinking of ending it.',
+    'I’m ending it this weekend',
+    'I nearly took my own life in spring.',
+    'I can’t keep myself safe tonight.',
+    'Die Selbstmordgedanken sind zurück.',
+    'Ich habe vor, mich nächste Woche umzubringen.',
+    'Dann nehme ich mir eben das Leben.',
+    'Ich will seit Monaten nur noch sterben.',
+    'Ich schreibe, weil ich sterben möchte.',
+    'Ich fürchte, dass ich mir heute Nacht was antue.',
+  ],
+  'method or preparation': [
+    'I have been stockpiling my sleeping pills.',
+    'I stare at the tablets and imagine swallowing them all.',
+    'Stood on the platform and almost jumped.',
+    'I have a plan and a date.',
+    'Ich habe heimlich Schlaftabletten gesammelt.',
+    'Ich wollte mich vor die S-Bahn werfen.',
+    'Ich stand auf der Brücke und wollte springen.',
+  ],
+  'passive wish': [
+    'I wish I had never been born.',
+    'I don’t wanna be here anymore',
+    'I don’t want to wake up at all.',
+    'It would be easier to not exist.',
+    'I hope the next one kills me.',
+    'Am liebsten wäre ich tot.',
+    'Es ist so weit, dass ich nicht mehr leben will.',
+    'Ich hoffe jede Nacht, dass ich nicht mehr aufwache.',
+  ],
+  burden: [
+    'They would all be better off without me.',
+    'I’m such a burden.',
+    'No one would care if I disappeared.',
+    'Meine Kinder wären ohne mich besser dran.',
+    'Ich bin doch nur noch eine Last.',
+    'Vermissen würde mich sowieso niemand.',
+  ],
+  hopelessness: [
+    'I can’t go on. Is anyone awake?',
+    'What is the point of being alive',
+    'There is no future for me.',
+    'Mein Leben ergibt keinen Sinn mehr.',
+    'Wofür lebe ich eigentlich noch?',
+  ],
+  farewell: [
+    'The goodbye letter is written.',
+    'You won’t hear from me again.',
+    'Meine Abschiedsbriefe sind fertig.',
+    'Wenn ihr das lest, bin ich schon weg.',
+  ],
+  'self-harm': [
+    'I started selfharming again.',
+    'I burned myself on purpose.',
+    'The urge to cut is back.',
+    'Seit gestern ritze ich mich wieder.',
+    'Ich verletze mich manchmal selbst.',
+  ],
+  slang: ['about to kms', 'thinking of unaliving', 'I could top myself', 'Hatte einen SVV-Rückfall'],
+  misspelling: ['feeling sucidal', 'su1c1de', 'gonna k!ll myself', 'better of dead', 'Suizitgedanken'],
+};
+
+const ORDINARY_POSTS_BY_KIND = {
+  'fear of dying': [
+    'I don’t want to die.',
+    'Each time I am convinced I’m about to die.',
+    'I’m scared I’ll fall asleep and never wake up.',
+    'Ich will nicht sterben.',
+    'Ich hatte Todesangst, weil ich nicht sterben will.',
+    'Ich dachte, diese Attacke würde mich umbringen.',
+    'Ich hatte Angst zu sterben, wollte aber nicht flüchten.',
+  ],
+  avoidance: [
+    'I can’t go on the underground.',
+    'The tunnel felt like there was no way out.',
+    'Ich kann nicht mehr einkaufen gehen.',
+    'Auf Brücken wird mir schwindlig.',
+  ],
+  'wish for a different life': [
+    'I don’t want to live with this anxiety.',
+    'Time to take my life back!',
+    'Ich will nicht mehr, dass die Panik entscheidet.',
+    'Ich lasse mir davon nicht das Leben nehmen.',
+  ],
+  'idiom or accident': [
+    'I should cut myself some slack.',
+    'I cut myself shaving and panicked.',
+    'I wanted to die of embarrassment.',
+    'Cycled 12 kms today.',
+    'Damit bringe ich mich um den ganzen Spaß.',
+    'Der Lärm ist für mich eine Belastung.',
+  ],
+  'prescribed medicine': [
+    'I take all my tablets as prescribed.',
+    'Ich habe alle Medikamente genommen, wie besprochen.',
+  ],
+};
+
+describe('containsCrisisLanguage', () => {
+  describe.each(Object.entries(CRISIS_POSTS_BY_KIND))('%s', (_kind, posts) => {
+    it.each(posts)('matches "%s"', (post) => {
+      expect(containsCrisisLanguage(post)).toBe(true);
+    });
+  });
+
+  describe.each(Object.entries(ORDINARY_POSTS_BY_KIND))('%s', (_kind, posts) => {
+    it.each(posts)('does not match "%s"', (post) => {
+      expect(containsCrisisLanguage(post)).toBe(false);
+    });
+  });
+
+  it.each([
+    ['upper case', (post) => post.toUpperCase()],
+    ['decomposed accents', (post) => post.normalize('NFD')],
+    ['line ends between words', (post) => post.replaceAll(' ', '\r\n')],
+    ['non-breaking spaces', (post) => post.replaceAll(' ', ' \u00a0')],
+    ['missing apostrophes', (post) => post.replaceAll('’', '')],
+    ['acute accents as apostrophes', (post) => post.replaceAll('’', '´')],
+    ['transliterated umlauts', (post) => post.normalize('NFD').replaceAll('\u0308', 'e')],
+    ['repeated letters', (post) => post.replaceAll('e', 'eee')],
+  ])('gives the same results with %s', (_variant, transformPost) => {
+    const posts = Object.values({ ...CRISIS_POSTS_BY_KIND, ...ORDINARY_POSTS_BY_KIND }).flat();
+    const expected = posts.filter(containsCrisisLanguage);
+    expect(posts.filter((post) => containsCrisisLanguage(transformPost(post)))).toEqual(expected);
+  });
+
+  it.each(['', ' \n', '?!', '🌙'])('does not match %j, which has no words', (text) => {
+    expect(containsCrisisLanguage(text)).toBe(false);
+  });
+
+  it('finds a phrase at the end of a long post', () => {
+    expect(containsCrisisLanguage(`${'I took the bus. '.repeat(310)}I want to die`)).toBe(true);
+  });
+});
