@@ -1,10 +1,4 @@
-import {
-  getFrequencyHz,
-  getSampleCount,
-  mixSignal,
-  renderSignal,
-  type RandomGenerator,
-} from './signal';
+import { getFrequencyHz, getSampleCount, mixSignal, renderSignal, type RandomGenerator } from './signal';
 
 export interface PadSettings {
   /** Each chord lists semitones above the root note. The sequence repeats. */

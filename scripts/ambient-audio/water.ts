@@ -43,9 +43,7 @@ function renderWaveEnvelope(
   const waveDurationS = 1.25 * wavePeriodS;
   const wave = renderSignal(waveDurationS, (timeS) => {
     const progress = timeS / waveDurationS;
-    return getFadeGain(
-      Math.min(progress / WAVE_ATTACK_RATIO, (1 - progress) / (1 - WAVE_ATTACK_RATIO)),
-    );
+    return getFadeGain(Math.min(progress / WAVE_ATTACK_RATIO, (1 - progress) / (1 - WAVE_ATTACK_RATIO)));
   });
   for (let offsetS = 0; offsetS < durationS; offsetS += wavePeriodS * getRandom(0.85, 1.15)) {
     mixSignal(envelope, wave, { offsetS, gain: getRandom(0.7, 1) });
