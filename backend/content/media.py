@@ -22,7 +22,9 @@ from content import limits
 PATH_PREFIX = "media/"
 PATH_PATTERN = re.compile(r"media/(audio|illustrations)/[a-z0-9][a-z0-9._-]{0,99}")
 IMAGE_FORMATS = {".webp": "WEBP", ".png": "PNG", ".jpg": "JPEG", ".jpeg": "JPEG"}
-AUDIO_EXTENSIONS = [".m4a", ".mp3"]
+# Prefixes of the MIME types that both iOS and Android play. An .m4a file may also hold ALAC.
+AUDIO_TYPES = {".m4a": 'audio/mp4; codecs="mp4a.40.', ".mp3": "audio/mpeg"}
+MISSING_FILE_MESSAGE = "The file does not exist."
 
 
 def get_media_path(storage_name: str | None) -> str | None:
@@ -52,7 +54,11 @@ def get_extension(file: "File[bytes]") -> str:
 
 
 def validate_size(file: "File[bytes]", max_bytes: int) -> None:
-    if file.size > max_bytes:
+    try:
+        size_bytes = file.size
+    except FileNotFoundError as error:
+        raise ValidationError(MISSING_FILE_MESSAGE) from error
+    if size_bytes > max_bytes:
         raise ValidationError(f"The file is larger than {filesizeformat(max_bytes)}.")
 
 
@@ -73,18 +79,22 @@ def validate_image(file: "File[bytes]") -> None:
 
 
 def read_audio_duration(file: "File[bytes]") -> float:
-    """Return the duration in seconds, or 0 if `file` is not the audio that its extension says."""
+    """Return the duration in seconds, or raise if `file` is not what its extension says."""
+    extension = get_extension(file)
+    if extension not in AUDIO_TYPES:
+        raise ValidationError(f"Audio must be one of: {', '.join(AUDIO_TYPES)}.")
+    message = f"The file is not readable {extension} audio. Export it as AAC or MP3."
     file.seek(0)
     try:
-        return TinyTag.get(file.name, file_obj=cast(BinaryIO, file), tags=False).duration or 0
-    except TinyTagException:
-        return 0
+        # Given a file name, tinytag would trust its extension instead of the file's signature.
+        audio = TinyTag.get(file_obj=cast(BinaryIO, file), tags=False)
+    except TinyTagException as error:
+        raise ValidationError(message) from error
+    if not audio.duration or not (audio.mime_type or "").startswith(AUDIO_TYPES[extension]):
+        raise ValidationError(message)
+    return audio.duration
 
 
 def validate_audio(file: "File[bytes]") -> None:
     validate_size(file, limits.AUDIO_MAX_BYTES)
-    extension = get_extension(file)
-    if extension not in AUDIO_EXTENSIONS:
-        raise ValidationError(f"Audio must be one of: {', '.join(AUDIO_EXTENSIONS)}.")
-    if not read_audio_duration(file):
-        raise ValidationError(f"The file is not readable {extension} audio.")
+    read_audio_duration(file)

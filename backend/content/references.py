@@ -55,7 +55,7 @@ def validate_media_reference(reference: MediaReference, storage: Storage) -> Non
     if not media.PATH_PATTERN.fullmatch(reference.path):
         raise ValidationError("Use a lower-case path in media/illustrations/ or media/audio/.")
     if not storage.exists(storage_name):
-        raise ValidationError("The file does not exist.")
+        raise ValidationError(media.MISSING_FILE_MESSAGE)
     with storage.open(storage_name) as file:
         if reference.is_image:
             media.validate_image(file)

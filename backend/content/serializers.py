@@ -67,7 +67,9 @@ class MeasureSerializer(ItemSerializer):
 
     summary = LineField()
     icon = serializers.ChoiceField(ContentIcon.choices)
-    steps = MeasureStepSerializer(many=True, allow_empty=False)
+    steps = MeasureStepSerializer(
+        many=True, allow_empty=False, error_messages={"empty": "Add at least one step."}
+    )
     practice_advice = ParagraphsField(max_length=limits.TEXT_MAX_LENGTH)
     caution = LineField(allow_blank=True)
 
@@ -82,7 +84,9 @@ class TalkDownStepSerializer(StrictSerializer):
 
 class TalkDownScriptSerializer(ItemSerializer):
     summary = LineField()
-    steps = TalkDownStepSerializer(many=True, allow_empty=False)
+    steps = TalkDownStepSerializer(
+        many=True, allow_empty=False, error_messages={"empty": "Add at least one step."}
+    )
 
 
 class MeditationCueSerializer(StrictSerializer):
@@ -99,7 +103,9 @@ class MeditationSerializer(ItemSerializer):
     palette = serializers.ChoiceField(MeditationPalette.choices)
     duration_s = serializers.IntegerField(min_value=1)
     audio_url = serializers.CharField()
-    cues = MeditationCueSerializer(many=True, allow_empty=False)
+    cues = MeditationCueSerializer(
+        many=True, allow_empty=False, error_messages={"empty": "Add at least one cue."}
+    )
 
     def validate(self, attrs: Item) -> Item:
         start_times = [cue["at_s"] for cue in attrs["cues"]]

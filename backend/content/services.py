@@ -1,5 +1,3 @@
-"""Every write to publications."""
-
 from enum import Enum, auto
 
 from django.core.files.storage import default_storage
@@ -7,12 +5,16 @@ from django.db import connection, transaction
 from django.utils import timezone
 
 from accounts.models import User
+from common.rate_limits import RateLimit
 from content.changes import list_unpublished_changes
 from content.drafts import DRAFT_QUERIES, read_drafts, replace_drafts
 from content.media_import import import_media, register_illustrations
-from content.models import Publication
+from content.models import ChapterFeedback, Publication
+from content.sections import Content
 from content.source import Manifest, Source
 from content.validation import validate_content
+
+FEEDBACK_PER_CLIENT = RateLimit("feedback answers", 30)
 
 
 class ImportResult(Enum):
@@ -58,23 +60,34 @@ def import_source(*, source: Source) -> ImportResult:
     lock_content()
     # First, so that even a skipped import restores shipped files that storage has lost.
     content = import_media(source)
-    version = source.manifest.version
-    latest = Publication.objects.first()
-    if latest and latest.version > version:
-        return ImportResult.OUTDATED
-    if latest and latest.version == version:
-        return ImportResult.UNCHANGED if latest.content == content else ImportResult.VERSION_REUSED
-    if latest and is_unexported(latest, source.manifest):
-        return ImportResult.UNEXPORTED_PUBLICATION
-    if list_unpublished_changes():
-        return ImportResult.UNPUBLISHED_EDITS
-
+    if skip_reason := find_skip_reason(source.manifest, content):
+        return skip_reason
     replace_drafts(content)
     register_illustrations(content)
-    Publication.objects.create(version=version, content=content, origin=Publication.Origin.IMPORT)
+    Publication.objects.create(
+        version=source.manifest.version, content=content, origin=Publication.Origin.IMPORT
+    )
     return ImportResult.IMPORTED
 
 
-def is_unexported(publication: Publication, manifest: Manifest) -> bool:
-    is_by_editor = publication.origin == Publication.Origin.EDITOR
-    return is_by_editor and publication.version > manifest.exported_version
+def find_skip_reason(manifest: Manifest, content: Content) -> ImportResult | None:
+    if latest := Publication.objects.first():
+        if latest.version == manifest.version:
+            is_unchanged = latest.content == content
+            return ImportResult.UNCHANGED if is_unchanged else ImportResult.VERSION_REUSED
+        is_by_editor = latest.origin == Publication.Origin.EDITOR
+        is_new_source = not Publication.objects.filter(version=manifest.version).exists()
+        if is_new_source and is_by_editor and latest.version > manifest.exported_version:
+            return ImportResult.UNEXPORTED_PUBLICATION
+        if latest.version > manifest.version:
+            return ImportResult.OUTDATED
+    return ImportResult.UNPUBLISHED_EDITS if list_unpublished_changes() else None
+
+
+def create_feedback(
+    *, client_address: str, chapter_slug: str, locale: str, helpful: bool, comment: str = ""
+) -> None:
+    FEEDBACK_PER_CLIENT.consume(client_address)
+    ChapterFeedback.objects.create(
+        chapter_slug=chapter_slug, locale=locale, helpful=helpful, comment=comment
+    )

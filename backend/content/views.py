@@ -6,15 +6,17 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from common.errors import ErrorCode
+from common.rate_limits import get_client_address
 from common.schema import describe_errors
 from common.views import PublicView
-from content.models import ChapterFeedback, Publication
+from content.models import Publication
 from content.sections import build_bundle
 from content.serializers import (
     ChapterFeedbackSerializer,
     ContentBundleSerializer,
     ContentQuerySerializer,
 )
+from content.services import create_feedback
 
 
 @method_decorator(gzip_page, name="dispatch")
@@ -50,5 +52,5 @@ class ChapterFeedbackView(PublicView):
     def post(self, request: Request) -> Response:
         """Stores an answer to "Was this helpful?", without anything that identifies the sender."""
         feedback = ChapterFeedbackSerializer.parse_input(request.data)
-        ChapterFeedback.objects.create(**feedback)
+        create_feedback(client_address=get_client_address(request), **feedback)
         return Response(status=status.HTTP_204_NO_CONTENT)

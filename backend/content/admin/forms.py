@@ -9,7 +9,7 @@ from content.references import ACTIVITY_TARGETS
 Choice = tuple[str, str]
 
 AUDIO_HELP_TEXT = (
-    f"{' or '.join(media.AUDIO_EXTENSIONS)}, up to {filesizeformat(limits.AUDIO_MAX_BYTES)}."
+    f"{' or '.join(media.AUDIO_TYPES)}, up to {filesizeformat(limits.AUDIO_MAX_BYTES)}."
 )
 
 
@@ -17,7 +17,7 @@ class AudioInput(forms.ClearableFileInput):
     template_name = "admin/content/audio_input.html"
 
     def __init__(self) -> None:
-        super().__init__({"accept": ",".join(media.AUDIO_EXTENSIONS)})
+        super().__init__({"accept": ",".join(media.AUDIO_TYPES)})
 
 
 def list_activity_targets() -> list[Choice | tuple[str, list[Choice]]]:

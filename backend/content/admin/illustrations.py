@@ -28,8 +28,6 @@ class IllustrationAdmin(admin.ModelAdmin[Illustration]):
             illustration,
         )
 
-    @admin.display(description="Line to paste into a chapter")
+    @admin.display(description="Paste into a chapter, with a description between [ and ]")
     def render_markdown(self, illustration: Illustration) -> str:
-        return format_html(
-            '<code class="content-snippet">![Describe the picture]({})</code>', illustration
-        )
+        return format_html('<code class="content-snippet">![]({})</code>', illustration)

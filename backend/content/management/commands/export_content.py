@@ -16,13 +16,12 @@ class Command(ContentCommand):
         if publication is None:
             raise CommandError("The database has no publication to export.")
         manifest_path = content_directory / MANIFEST_NAME
-        if (
-            manifest_path.exists()
-            and read_manifest(content_directory).version > publication.version
-        ):
-            raise CommandError(
-                f"{manifest_path}: version: newer than the publication {publication.version}. "
-                "Export into an empty --content-directory and merge."
-            )
+        if manifest_path.exists():
+            version = read_manifest(content_directory).version
+            if not Publication.objects.filter(version=version).exists():
+                raise CommandError(
+                    f"{manifest_path}: version: {version} was never imported, so its changes "
+                    "would be lost. Export into an empty --content-directory and merge."
+                )
         export_publication(publication, content_directory)
         self.stdout.write(f"Exported content version {publication.version} to {content_directory}.")

@@ -80,6 +80,15 @@
   color: var(--error-fg);
 }
 
+.content-review .submit-row {
+  align-items: center;
+  gap: 20px;
+}
+
+td.field-group {
+  white-space: nowrap;
+}
+
 .content-items {
   width: 100%;
 }
