@@ -2,6 +2,7 @@ import type {
   AudioPlayer,
   AudioPlayerOptions,
   AudioService,
+  MediaSource,
   PlaybackStatus,
 } from '@leeward/mobile/src/services/types';
 
@@ -11,12 +12,12 @@ const DEFAULT_DURATION_S = 5;
 
 interface AudioSettings {
   durationS: number;
-  shouldFailLoad: (uri: string) => boolean;
+  shouldFailLoad: (source: MediaSource) => boolean;
 }
 
 export class InMemoryAudioPlayer implements AudioPlayer {
   readonly lockScreenTitle: string | undefined;
-  uri: string | null = null;
+  source: MediaSource | null = null;
   status: PlaybackStatus = { state: 'loading', positionS: 0 };
   isReleased = false;
 
@@ -31,8 +32,8 @@ export class InMemoryAudioPlayer implements AudioPlayer {
     this.settings = settings;
   }
 
-  load = (uri: string): void => {
-    this.uri = uri;
+  load = (source: MediaSource): void => {
+    this.source = source;
     this.shouldPlay = false;
     this.setStatus({ state: 'loading', positionS: 0 });
   };
@@ -64,8 +65,8 @@ export class InMemoryAudioPlayer implements AudioPlayer {
   /** Simulates a stall or an error during playback. */
   failPlayback = (): void => this.setStatus({ state: 'failed' });
 
-  private finishLoading(uri: string): void {
-    if (this.settings.shouldFailLoad(uri)) this.failPlayback();
+  private finishLoading(source: MediaSource): void {
+    if (this.settings.shouldFailLoad(source)) this.failPlayback();
     else this.setStatus({ state: this.shouldPlay ? 'playing' : 'paused' });
   }
 
@@ -76,13 +77,13 @@ export class InMemoryAudioPlayer implements AudioPlayer {
   }
 
   private setStatus(changes: Partial<PlaybackStatus>): void {
-    const { uri } = this;
-    if (this.isReleased || uri === null) return;
+    const { source } = this;
+    if (this.isReleased || source === null) return;
     this.status = { ...this.status, ...changes };
 
     clearTimeout(this.timer);
     if (this.status.state === 'loading') {
-      this.timer = setTimeout(() => this.finishLoading(uri), AUDIO_LOAD_DURATION_MS);
+      this.timer = setTimeout(() => this.finishLoading(source), AUDIO_LOAD_DURATION_MS);
     } else if (this.status.state === 'playing') {
       this.timer = setTimeout(() => this.advancePosition(), STATUS_INTERVAL_MS);
     }
@@ -94,17 +95,18 @@ export interface InMemoryAudio extends AudioService {
   players: InMemoryAudioPlayer[];
   /** Sets the length of every track. */
   setDurationS: (durationS: number) => void;
-  /** Fails every load whose URI matches `predicate`; null restores loading. */
-  failLoads: (predicate: ((uri: string) => boolean) | null) => void;
+  /** Fails every load whose source matches `predicate`; null restores loading. */
+  failLoads: (predicate: ((source: MediaSource) => boolean) | null) => void;
 }
 
 /** While `isOnline` returns false, an HTTP URI fails to load. */
 export function createInMemoryAudio(isOnline: () => boolean = () => true): InMemoryAudio {
   const players: InMemoryAudioPlayer[] = [];
-  let failurePredicate: ((uri: string) => boolean) | null = null;
+  let failurePredicate: ((source: MediaSource) => boolean) | null = null;
   const settings: AudioSettings = {
     durationS: DEFAULT_DURATION_S,
-    shouldFailLoad: (uri) => (uri.startsWith('http') && !isOnline()) || (failurePredicate?.(uri) ?? false),
+    shouldFailLoad: (source) =>
+      (String(source).startsWith('http') && !isOnline()) || (failurePredicate?.(source) ?? false),
   };
 
   return {
