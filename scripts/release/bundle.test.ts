@@ -9,8 +9,17 @@ const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../apps/mobile/di
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
 const MAXIMUM_IOS_BYTECODE_BYTES = 3_800_000;
 
-/** APIs that Hermes lacks and that a package may mention, because the access is never reached unguarded. */
-const ALLOWED_APIS_BY_PACKAGE: Record<string, string[]> = {};
+/** Accesses to APIs that Hermes lacks, each with the reason why it is safe. */
+const ALLOWED_APIS_BY_PACKAGE: Record<string, string[]> = {
+  // Feature-detected, and needed for multipart bodies only.
+  axios: ['crypto.getRandomValues'],
+  // PluralRules is polyfilled, Locale is in a try block, and the `list` and `relativetime` formats are unused.
+  i18next: ['Intl.PluralRules', 'Intl.Locale', 'Intl.ListFormat', 'Intl.RelativeTimeFormat'],
+  // The polyfill itself.
+  'intl-pluralrules': ['Intl.PluralRules'],
+  // Unreachable, because createId passes the `random` option.
+  uuid: ['crypto.getRandomValues', 'crypto.randomUUID'],
+};
 
 function readBundle(platform: string) {
   const metadata = JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json'), 'utf8'));
