@@ -2,19 +2,18 @@ from django.contrib import admin
 from django.contrib.auth.admin import UserAdmin as BaseUserAdmin
 from django.db.models import QuerySet
 from django.forms import ModelForm
-from django.http import HttpRequest
+from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
 
-from accounts.forms import RateLimitedLoginForm, RevokingPasswordChangeForm
+from accounts.forms import RateLimitedLoginForm
 from accounts.models import User
 from accounts.services.profiles import delete_account
-from accounts.services.sessions import notify_account_change
+from accounts.services.sessions import notify_account_change, revoke_all_sessions
 
 admin.site.login_form = RateLimitedLoginForm
 
 
 @admin.register(User)
 class UserAdmin(BaseUserAdmin[User]):
-    change_password_form = RevokingPasswordChangeForm
     list_display = ["email", "display_name", "role", "muted_until", "is_staff"]
     list_filter = ["role", "is_staff", "is_active"]
     search_fields = ["email", "display_name"]
@@ -38,6 +37,15 @@ class UserAdmin(BaseUserAdmin[User]):
     ) -> None:
         super().save_model(request, obj, form, change)
         notify_account_change(user_id=obj.id)
+
+    def user_change_password(
+        self, request: HttpRequest, id: str, form_url: str = ""
+    ) -> HttpResponse:
+        response = super().user_change_password(request, id, form_url)
+        # Django redirects only after it has saved the password.
+        if isinstance(response, HttpResponseRedirect):
+            revoke_all_sessions(user=User.objects.get(id=id))
+        return response
 
     def delete_model(self, request: HttpRequest, obj: User) -> None:
         delete_account(user=obj)

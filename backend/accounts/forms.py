@@ -3,13 +3,11 @@
 from typing import Any, cast
 
 from django.contrib.admin.forms import AdminAuthenticationForm
-from django.contrib.auth.forms import AdminPasswordChangeForm
 from django.core.exceptions import ValidationError
 from django.http import HttpRequest
 
 from accounts.models import User
 from accounts.services.passwords import authenticate_with_password
-from accounts.services.sessions import revoke_all_sessions
 from common.errors import ApiError
 from common.rate_limits import get_client_address
 
@@ -31,10 +29,3 @@ class RateLimitedLoginForm(AdminAuthenticationForm):
         self.confirm_login_allowed(user)
         self.user_cache = user
         return self.cleaned_data
-
-
-class RevokingPasswordChangeForm(AdminPasswordChangeForm):
-    def save(self, commit: bool = True) -> User:
-        user = cast(User, super().save(commit))
-        revoke_all_sessions(user=user)
-        return user

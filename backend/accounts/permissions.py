@@ -5,7 +5,6 @@ from typing import cast
 from rest_framework.permissions import BasePermission
 from rest_framework.request import Request
 from rest_framework.views import APIView
-from rest_framework_simplejwt.tokens import Token
 
 from accounts.models import User
 
@@ -24,7 +23,7 @@ class MemberView(APIView):
 
     @property
     def session_id(self) -> str:
-        return str(cast(Token, self.request.auth)["jti"])
+        return str(self.request.auth)
 
 
 class ModeratorView(MemberView):

@@ -12,7 +12,7 @@ from channels.generic.websocket import AsyncWebsocketConsumer
 from django.db import OperationalError
 from rest_framework.exceptions import AuthenticationFailed
 
-from accounts.authentication import SessionTokenAuthentication
+from accounts.authentication import authenticate_token
 from accounts.services.sessions import build_account_group_name
 from chat.models import Room
 from chat.services import build_room_group_name
@@ -39,7 +39,7 @@ class Subscription:
 
 @database_sync_to_async
 def load_subscription(token: str, room_id: str) -> Subscription:
-    user = SessionTokenAuthentication().authenticate_token(token)
+    user, _ = authenticate_token(token)
     return Subscription(
         token=token,
         user_id=user.id,
@@ -89,7 +89,7 @@ class RoomConsumer(AsyncWebsocketConsumer):
         self.cancel_timeout()
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
-        self.restart_timeout(IDLE_TIMEOUT_S)
+        self.cancel_timeout()
         match parse_frame(text_data), self.subscription:
             case {"type": "authenticate", "token": str(token)}, None if token.isascii():
                 await self.join_groups(token)
@@ -128,6 +128,7 @@ class RoomConsumer(AsyncWebsocketConsumer):
         """Reload from the database, which repairs any broadcast that this socket missed."""
         self.subscription = await load_subscription(token, self.room_id)
         await self.send_frame({"type": "sync", "sequence": self.subscription.room_sequence})
+        self.restart_timeout(IDLE_TIMEOUT_S)
 
     async def send_frame(self, frame: dict[str, object]) -> None:
         await self.send(json.dumps(frame))

@@ -1,8 +1,8 @@
 from collections.abc import Callable
 from http import HTTPStatus
 
-from django.conf import settings
 from django.http import HttpRequest, HttpResponseBase
+from starlette.datastructures import MutableHeaders
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.responses import JSONResponse
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -23,15 +23,28 @@ def prevent_caching(get_response: RequestHandler) -> RequestHandler:
     return handle_request
 
 
-def limit_body_size(application: ASGIApp) -> ASGIApp:
+def ignore_charset(application: ASGIApp) -> ASGIApp:
+    """ASGI middleware that removes the parameters of Content-Type, as the API is UTF-8 only.
+
+    Django decodes the query string with the request's charset, and fails on codecs such as hex.
+    """
+
+    async def handle_request(scope: Scope, receive: Receive, send: Send) -> None:
+        headers = MutableHeaders(scope=scope)
+        if content_type := headers.get("Content-Type"):
+            headers["Content-Type"] = content_type.partition(";")[0]
+        await application(scope, receive, send)
+
+    return handle_request
+
+
+def limit_body_size(application: ASGIApp, max_bytes: int) -> ASGIApp:
     """ASGI middleware that refuses an oversized body before Django buffers it.
 
     Starlette enforces the limit; its plain-text refusal is replaced by the API's error shape.
     """
 
     async def handle_request(scope: Scope, receive: Receive, send: Send) -> None:
-        is_admin = scope["path"].startswith("/admin/")
-        max_bytes = settings.ADMIN_MAX_BODY_BYTES if is_admin else settings.API_MAX_BODY_BYTES
         is_refused = False
 
         async def send_unless_refused(message: Message) -> None:

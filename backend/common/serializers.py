@@ -1,6 +1,7 @@
 from typing import Any
 
 from rest_framework import serializers
+from rest_framework.exceptions import ParseError
 
 from common.errors import ErrorCode
 from common.locales import Locale
@@ -28,7 +29,11 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
     def parse_input(cls, data: object) -> dict[str, Any]:
         """Return the validated `data` with snake_case keys, or raise ValidationError."""
         serializer = cls(data=data)
-        serializer.is_valid(raise_exception=True)
+        try:
+            serializer.is_valid(raise_exception=True)
+        except RecursionError as error:
+            # Fields call str() on a value, which needs more stack than parsing it did.
+            raise ParseError("The request body is nested too deeply.") from error
         return dict(serializer.validated_data)
 
 

@@ -13,43 +13,16 @@ from starlette.middleware.cors import CORSMiddleware
 from starlette.middleware.exceptions import ExceptionMiddleware
 from starlette.routing import Mount, Router
 from starlette.staticfiles import StaticFiles
-from starlette.types import ASGIApp
+from starlette.types import ASGIApp, Receive, Scope, Send
 
 from chat.consumers import RoomConsumer
-from common.middleware import limit_body_size
-
-
-def create_django_application() -> ASGIApp:
-    socket_routes = [
-        path("rooms/<slug:room_id>/socket", RoomConsumer.as_asgi()),
-        re_path("", WebsocketDenier.as_asgi()),
-    ]
-    return ProtocolTypeRouter(
-        {
-            "http": limit_body_size(cast(ASGIApp, get_asgi_application())),
-            "websocket": AllowedHostsOriginValidator(URLRouter(socket_routes)),
-        }
-    )
+from common.middleware import RequestHandler, ignore_charset, limit_body_size
 
 
 def create_application() -> ASGIApp:
-    # Starlette serves the files because Django ignores the Range header, which iOS audio needs.
-    Path(settings.MEDIA_ROOT).mkdir(parents=True, exist_ok=True)
-    media_files = StaticFiles(directory=settings.MEDIA_ROOT)
-    static_files = StaticFiles(
-        packages=[
-            (app.name, "static")
-            for app in apps.get_app_configs()
-            if Path(app.path, "static").is_dir()
-        ]
-    )
+    protocols = {"http": create_http_application(), "websocket": create_socket_application()}
     router = Router(
-        routes=[
-            Mount("/media", ExceptionMiddleware(media_files)),
-            Mount("/static", ExceptionMiddleware(static_files)),
-        ],
-        default=create_django_application(),
-        redirect_slashes=False,
+        create_file_routes(), default=ProtocolTypeRouter(protocols), redirect_slashes=False
     )
     if settings.CORS_ORIGIN_PATTERN is None:
         return router
@@ -59,3 +32,39 @@ def create_application() -> ASGIApp:
         allow_methods=["*"],
         allow_headers=["*"],
     )
+
+
+def create_file_routes() -> list[Mount]:
+    """Starlette serves files because Django ignores the Range header, which iOS audio needs."""
+    Path(settings.MEDIA_ROOT).mkdir(parents=True, exist_ok=True)
+    static_files = StaticFiles(
+        packages=[
+            (app.name, "static")
+            for app in apps.get_app_configs()
+            if Path(app.path, "static").is_dir()
+        ]
+    )
+    return [
+        Mount("/media", ExceptionMiddleware(StaticFiles(directory=settings.MEDIA_ROOT))),
+        Mount("/static", ExceptionMiddleware(static_files)),
+    ]
+
+
+def create_http_application() -> ASGIApp:
+    django_application = cast(ASGIApp, get_asgi_application())
+    admin_site = limit_body_size(django_application, settings.ADMIN_MAX_BODY_BYTES)
+    api = limit_body_size(ignore_charset(django_application), settings.API_MAX_BODY_BYTES)
+
+    async def route_request(scope: Scope, receive: Receive, send: Send) -> None:
+        application = admin_site if scope["path"].startswith("/admin/") else api
+        await application(scope, receive, send)
+
+    return route_request
+
+
+def create_socket_application() -> ASGIApp:
+    routes = [
+        path("rooms/<slug:room_id>/socket", cast(RequestHandler, RoomConsumer.as_asgi())),
+        re_path("", cast(RequestHandler, WebsocketDenier.as_asgi())),
+    ]
+    return cast(ASGIApp, AllowedHostsOriginValidator(URLRouter(routes)))

@@ -29,4 +29,4 @@ def change_password(*, user: User, password: str, session_id: str) -> None:
     password_hash = make_password(password)
     with transaction.atomic():
         User.objects.filter(id=user.id).update(password=password_hash)
-        revoke_all_sessions(user=user, except_session_id=session_id)
+        revoke_all_sessions(user=user, kept_session_ids=[session_id])

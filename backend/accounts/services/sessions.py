@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from uuid import UUID
 
 from rest_framework_simplejwt.tokens import AccessToken
@@ -18,8 +19,8 @@ def revoke_session(*, user: User, session_id: str) -> None:
     notify_account_change(user_id=user.id)
 
 
-def revoke_all_sessions(*, user: User, except_session_id: str | None = None) -> None:
-    user.sessions.exclude(id__in=[except_session_id]).delete()
+def revoke_all_sessions(*, user: User, kept_session_ids: Iterable[str] = ()) -> None:
+    user.sessions.exclude(id__in=kept_session_ids).delete()
     notify_account_change(user_id=user.id)
 
 

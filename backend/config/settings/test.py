@@ -7,6 +7,8 @@ SECRET_KEY = "test-only-key-that-protects-nothing"
 ALLOWED_HOSTS = ["testserver", "127.0.0.1"]
 
 DATABASES = build_databases(env.str("DATABASE_URL", default="postgres:///leeward"))
+# A busy machine must not make the tests of parallel requests fail.
+DATABASES["default"]["OPTIONS"]["pool"]["timeout"] = 60
 
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 CELERY_TASK_ALWAYS_EAGER = True

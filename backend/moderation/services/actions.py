@@ -54,10 +54,10 @@ def dismiss_reports(*, moderator: User, target_type: str, target_id: int) -> Non
 def mute_author(*, moderator: User, target_type: str, target_id: int, days: int) -> datetime:
     """Hide the post, mute its author and return the mute's end. A longer mute is kept."""
     post = get_object_or_404(MODEL_BY_TARGET_TYPE[target_type], id=target_id)
-    # Account deletion also locks the user before the post; the same order avoids a deadlock.
-    author = User.objects.select_for_update(no_key=True).filter(id__in=[post.author_id]).first()
-    if author is None:
+    if post.author_id is None:
         raise ApiError(ErrorCode.POST_REMOVED, "The author's account is deleted.")
+    # Account deletion also locks the user before the post; the same order avoids a deadlock.
+    author = get_object_or_404(User.objects.select_for_update(no_key=True), id=post.author_id)
     requested_end = timezone.now() + timedelta(days=days)
     author.muted_until = max(requested_end, author.muted_until or requested_end)
     author.save(update_fields=["muted_until"])

@@ -1,0 +1,1 @@
+"""Helpers that the apps' tests share, and the tests that span several apps."""

@@ -1,0 +1,28 @@
+"""The real ASGI application on a loopback port, for what Django's test client cannot reach."""
+
+import socket
+import threading
+from contextlib import contextmanager
+
+import httpx
+import uvicorn
+
+from config.routing import create_application
+
+
+@contextmanager
+def run_server():
+    """Serve the application from a thread, and yield an HTTP client for it."""
+    server = uvicorn.Server(uvicorn.Config(create_application(), log_config=None))
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+        thread = threading.Thread(target=server.run, args=[[listener]])
+        thread.start()
+        try:
+            with httpx.Client(
+                base_url=base_url, timeout=60, limits=httpx.Limits(), trust_env=False
+            ) as client:
+                yield client
+        finally:
+            server.should_exit = True
+            thread.join()
