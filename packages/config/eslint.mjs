@@ -30,10 +30,18 @@ export function createEslintConfig(rootDirectory) {
         eqeqeq: 'error',
         'no-nested-ternary': 'error',
         'import-x/no-duplicates': 'error',
-        'import-x/order': ['error', { 'newlines-between': 'always', alphabetize: { order: 'asc' } }],
+        'import-x/order': [
+          'error',
+          {
+            groups: ['builtin', ['external', 'internal'], 'parent', ['sibling', 'index']],
+            'newlines-between': 'always',
+            alphabetize: { order: 'asc', caseInsensitive: true },
+          },
+        ],
         '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
         '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
         '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+        '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
         '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
         '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
         '@typescript-eslint/switch-exhaustiveness-check': [

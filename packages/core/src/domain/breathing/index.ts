@@ -1,0 +1,4 @@
+export * from './breathingForm';
+export * from './breathingPhase';
+export * from './breathingPresets';
+export * from './breathingSettings';

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { isoDateSchema, timestampSchema } from '../dates';
+
+export const MAX_ANXIETY_LEVEL = 10;
+export const MAX_NOTE_LENGTH = 1000;
+
+export const anxietyLevelSchema = z.int().min(0).max(MAX_ANXIETY_LEVEL);
+
+export const diaryEntrySchema = z.object({
+  id: z.uuid(),
+  date: isoDateSchema,
+  anxietyLevel: anxietyLevelSchema,
+  influenceIds: z.array(z.string()),
+  note: z.string().max(MAX_NOTE_LENGTH),
+  episode: z.boolean(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export type DiaryEntry = z.infer<typeof diaryEntrySchema>;

@@ -1,0 +1,2 @@
+export * from './diaryEntry';
+export * from './influence';

@@ -1,0 +1,3 @@
+export * from './crisisDirectory';
+export * from './phoneNumber';
+export * from './trustedContact';

@@ -1,0 +1,2 @@
+export * from './pointEvent';
+export * from './pointSummary';

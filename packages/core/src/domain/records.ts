@@ -1,0 +1,13 @@
+interface Identified {
+  id: string;
+}
+
+/** Replaces the record with the same id in place, or appends `record`. */
+export function upsertRecord<Item extends Identified>(records: readonly Item[], record: Item): Item[] {
+  const index = records.findIndex(({ id }) => id === record.id);
+  return index === -1 ? [...records, record] : records.with(index, record);
+}
+
+export function removeRecord<Item extends Identified>(records: readonly Item[], recordId: string): Item[] {
+  return records.filter(({ id }) => id !== recordId);
+}

@@ -1,0 +1,3 @@
+import type { Dictionary } from '../dictionary';
+
+export const backup: Dictionary['backup'] = {};

@@ -1,0 +1,60 @@
+import type { Dictionary } from '../dictionary';
+
+export const emergency: Dictionary['emergency'] = {
+  title: 'Notruf und Krisentelefon',
+  country: 'Land',
+  changeCountry: 'Land ändern',
+  emergencyServices: 'Notruf',
+  localNumber: 'Wähle die örtliche Notrufnummer. In vielen Mobilfunknetzen erreichst du sie über die 112.',
+  call: '{{number}} anrufen',
+  text: 'SMS an {{number}}',
+  textKeyword: 'SMS mit {{keyword}} an {{number}}',
+  linkFailed: 'Dieses Gerät konnte {{target}} nicht öffnen. Versuch es mit einem Telefon.',
+  crisisLines: 'Jemand zum Reden, Tag und Nacht',
+  directory: 'Hilfe in anderen Ländern (online)',
+  warningSignsTitle: 'Wähle den Notruf bei diesen Zeichen',
+  warningSigns: {
+    chest:
+      'Schmerz oder Druck in der Brust, der anhält, wiederkommt oder in Arm, Kiefer, Hals, Rücken oder Bauch ausstrahlt',
+    breathing: 'Blaue Lippen, pfeifender Atem, Schwellung von Zunge oder Rachen, zu wenig Luft zum Sprechen',
+    stroke:
+      'Hängender Mundwinkel, einseitige Schwäche, undeutliche Sprache oder plötzlicher, extremer Kopfschmerz',
+    collapse: 'Ohnmacht, Krampfanfall oder Verwirrtheit',
+    pulse: 'Sehr schneller oder unregelmäßiger Puls, der sich nicht beruhigt',
+    clot: 'Atemnot mit geschwollenem Bein oder Bluthusten oder nach Operation, Geburt oder langem Liegen',
+    substances: 'Überdosis, Reaktion auf Medikamente oder Drogen, starke Unterzuckerung',
+    selfHarm: 'Der Drang, dir das Leben zu nehmen oder dich zu verletzen',
+  },
+  firstEpisode:
+    'Eine erste Attacke oder eine, die sich anders anfühlt als sonst, muss rasch ärztlich abgeklärt werden. Ruf im Zweifel an. Fahr nicht selbst.',
+  contact: {
+    heading: 'Ein vertrauter Mensch',
+    call: '{{name}} anrufen',
+    add: 'Vertrauensperson eintragen',
+    addHint: 'Bleibt auf diesem Handy',
+    edit: 'Vertrauensperson ändern',
+    title: 'Vertrauensperson',
+    intro:
+      'Ein Mensch, den du aus der Soforthilfe anrufen kannst, auch bei gesperrter App. Erzähl ihm vorher, was dir hilft.',
+    name: 'Name',
+    number: 'Telefonnummer',
+    nameRequired: 'Gib einen Namen ein',
+    numberInvalid: 'Gib eine Telefonnummer mit 3 bis 15 Ziffern ein',
+    remove: 'Kontakt entfernen',
+    removed: 'Kontakt entfernt',
+  },
+  countries: {
+    AT: 'Österreich',
+    AU: 'Australien',
+    CA: 'Kanada',
+    CH: 'Schweiz',
+    DE: 'Deutschland',
+    GB: 'Vereinigtes Königreich',
+    IE: 'Irland',
+    IN: 'Indien',
+    NZ: 'Neuseeland',
+    US: 'USA',
+    ZA: 'Südafrika',
+    other: 'Anderes Land',
+  },
+};

@@ -1,0 +1,15 @@
+export const home = {
+  helpSubtitle: 'A calm voice to guide you through the wave',
+  settings: 'Settings',
+  points_one: 'point',
+  points_other: 'points',
+  streak_one: 'day in a row',
+  streak_other: 'days in a row',
+  chaptersRead: '{{count}} of {{total}}',
+  measuresSaved: '{{count}} saved',
+  measuresAvailable: '{{count}} to try',
+  meditationRange: '{{shortest}}–{{longest}} min',
+  logToday: 'Log today',
+  loggedToday: 'Logged',
+  community: 'Forum, chat',
+};

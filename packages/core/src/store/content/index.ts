@@ -1,0 +1,2 @@
+export * from './contentStore';
+export * from './mediaFiles';

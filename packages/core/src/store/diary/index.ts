@@ -1,0 +1,2 @@
+export * from './diaryStore';
+export * from './influencesStore';
