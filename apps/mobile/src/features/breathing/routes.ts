@@ -1,0 +1,3 @@
+import { BreathingSessionScreen } from './screens/BreathingSessionScreen';
+
+export const breathingRoutes = { BreathingSession: BreathingSessionScreen };

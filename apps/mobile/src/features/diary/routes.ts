@@ -1,0 +1,3 @@
+import { LogEpisodeScreen } from './screens/LogEpisodeScreen';
+
+export const diaryRoutes = { LogEpisode: LogEpisodeScreen };

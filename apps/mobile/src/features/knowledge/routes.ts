@@ -1,0 +1,3 @@
+import { ChapterScreen } from './screens/ChapterScreen';
+
+export const knowledgeRoutes = { Chapter: ChapterScreen };

@@ -1,0 +1,3 @@
+import { MeditationPlayerScreen } from './screens/MeditationPlayerScreen';
+
+export const meditationRoutes = { MeditationPlayer: MeditationPlayerScreen };

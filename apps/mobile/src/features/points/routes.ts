@@ -1,0 +1,3 @@
+import { PointsScreen } from './screens/PointsScreen';
+
+export const pointsRoutes = { Points: PointsScreen };

@@ -1,0 +1,20 @@
+import { createContext, type PropsWithChildren, type ReactNode, use, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+const ReducedMotionContext = createContext(false);
+
+export function MotionProvider({ children }: PropsWithChildren): ReactNode {
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsMotionReduced);
+    return () => subscription.remove();
+  }, []);
+
+  return <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>;
+}
+
+export function useIsMotionReduced(): boolean {
+  return use(ReducedMotionContext);
+}
