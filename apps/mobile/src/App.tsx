@@ -19,7 +19,7 @@ import type { Services } from './services/types';
 import { FONT_ASSETS } from './theme';
 
 export function App({ services }: { services: Services }): ReactNode {
-  // A release build embeds the fonts, so only a development build waits here.
+  // The fonts are bundled assets. If they fail to load, the app continues in the system font.
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   if (!areFontsLoaded && !fontError) return null;
 

@@ -1,0 +1,110 @@
+import { DEFAULT_BREATHING_SETTINGS, EMPTY_PROGRESS } from '@leeward/core';
+import { createInMemoryServices, type InMemoryServices } from '@leeward/dev/stand-ins/createInMemoryServices';
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { enterText, pressControl, renderApp, restartApp } from '../../testing/renderApp';
+
+describe('the safety note', () => {
+  test('is shown on first launch without blocking Help now', async () => {
+    await renderApp();
+    expect(screen.getByText(/not therapy/)).toBeOnTheScreen();
+
+    await pressControl('Help now');
+
+    expect(screen.getByText('Talk-down')).toBeOnTheScreen();
+  });
+
+  test('does not return once acknowledged', async () => {
+    const services = await renderApp();
+    await pressControl('I understand');
+
+    await restartApp(services);
+
+    expect(screen.queryByText(/not therapy/)).not.toBeOnTheScreen();
+  });
+});
+
+test.each([
+  ['fails', ({ storage }: InMemoryServices) => storage.failReads(() => true)],
+  [
+    'hangs',
+    ({ storage }: InMemoryServices) => jest.spyOn(storage, 'getItem').mockReturnValue(new Promise(jest.fn())),
+  ],
+])('the talk-down speaks two taps after launch when storage %s', async (_, breakStorage) => {
+  const services = createInMemoryServices();
+  breakStorage(services);
+  await renderApp({ services });
+
+  await pressControl('Help now');
+  await pressControl('Start');
+
+  expect(services.speech.spokenTexts).toHaveLength(1);
+});
+
+test('a German phone is guided in German', async () => {
+  const services = createInMemoryServices();
+  services.deviceInfo.languageCodes = ['fr', 'de'];
+  await renderApp({ services });
+
+  await pressControl('Soforthilfe');
+  await pressControl('Starten');
+
+  expect(services.speech.utterances).toMatchObject([
+    { locale: 'de', text: expect.stringContaining('Schritt') },
+  ]);
+});
+
+test('leeward://help opens Help now above Home', async () => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('leeward://help');
+  await renderApp();
+  expect(screen.getByText('Talk-down')).toBeOnTheScreen();
+
+  await pressControl('Close');
+
+  expect(screen.getByText('Leeward')).toBeOnTheScreen();
+});
+
+test('lists the favourite measures', async () => {
+  await renderApp({
+    storedValues: { progress: { ...EMPTY_PROGRESS, favouriteMeasureIds: ['ride-the-wave'] } },
+  });
+
+  await pressControl('Help now');
+
+  expect(screen.getByText('Ride the wave')).toBeOnTheScreen();
+  expect(screen.queryByText('Five senses')).not.toBeOnTheScreen();
+});
+
+describe('Quick breathing', () => {
+  test('offers 4-0-6-0 at first', async () => {
+    await renderApp();
+
+    await pressControl('Help now');
+
+    expect(screen.getByText('In 4 · out 6 · 12 rounds')).toBeOnTheScreen();
+  });
+
+  test('uses the settings of the last session', async () => {
+    const services = await renderApp();
+    await pressControl('Breathing');
+    await enterText('Rounds', '3');
+    await pressControl('Start');
+    await restartApp(services);
+
+    await pressControl('Help now');
+    await pressControl(/^Quick breathing/);
+
+    expect(screen.getByText('Round 1 of 3')).toBeOnTheScreen();
+  });
+
+  test('offers the gentle pattern in one tap when the last one has long holds', async () => {
+    const lastUsed = { ...DEFAULT_BREATHING_SETTINGS, holdInS: 7, rounds: 3 };
+    await renderApp({ storedValues: { breathing: { lastUsed, presets: [] } } });
+    await pressControl('Help now');
+
+    await pressControl(/^Slow and light instead/);
+
+    expect(screen.getByText('Round 1 of 12')).toBeOnTheScreen();
+  });
+});
