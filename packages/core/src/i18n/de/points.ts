@@ -1,3 +1,26 @@
 import type { Dictionary } from '../dictionary';
 
-export const points: Dictionary['points'] = {};
+export const points: Dictionary['points'] = {
+  title: 'Punkte',
+  totalOverline: 'Bisher gesammelt',
+  total: '{{points}} Punkte',
+  todayLabel: 'Punkte heute',
+  thisWeek: 'Diese Woche',
+  activeDays_one: '{{count}} aktiver Tag',
+  activeDays_other: '{{count}} aktive Tage',
+  activeDay: '{{date}}: aktiv',
+  history: 'Verlauf',
+  emptyTitle: 'Noch keine Punkte',
+  emptyBody: 'Lesen, Üben, Tagebuch schreiben: Alles zählt. Für den Anfang reichen zwei Minuten.',
+  emptyAction: 'Eine Runde atmen',
+  kinds: {
+    read: 'Kapitel',
+    practise: 'Übung',
+    breathe: 'Atemübung',
+    meditate: 'Meditation',
+    diary: 'Tagebuch',
+    talkdown: 'Begleitung',
+    post: 'Beitrag im Austausch',
+    task: 'Tagesaufgabe',
+  },
+};

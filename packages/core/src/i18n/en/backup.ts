@@ -1,1 +1,52 @@
-export const backup = {};
+export const backup = {
+  title: 'Backup and restore',
+  introTitle: 'Take it with you',
+  introBody:
+    'Your diary isn’t part of your phone’s own backup. Save a file now and then, and restore it on any phone.',
+  privacyHint: 'Anyone who has the file can read it, so keep it somewhere private.',
+  create: 'Make a backup',
+  creating: 'Making your backup',
+  createFailed: 'Couldn’t make the backup. Check that your phone has free space, then try again.',
+  choose: 'Restore from a file',
+  checking: 'Checking the file',
+  partial: {
+    title: 'Part of your data is missing',
+    body: 'Some of your data can’t be read right now, so this backup would be incomplete. Keep your earlier backups too.',
+    confirm: 'Back up the rest',
+  },
+  preview: {
+    title: 'Restore this backup?',
+    createdAt: 'Made on {{date}}',
+    preferences: 'Your settings',
+    incomplete: 'Some data couldn’t be read when this backup was made, so it is incomplete.',
+    mergeHint: 'It is added to what’s on this phone. Where both have the same entry, the newer one is kept.',
+    confirm: 'Restore',
+  },
+  contents: {
+    entries: 'Diary entries',
+    influences: 'Influences',
+    points: 'Points',
+    chapters: 'Chapters read',
+    favourites: 'Favourite measures',
+    presets: 'Breathing presets',
+  },
+  restoring: 'Restoring your data',
+  keepOpen: 'Keep Leeward open for a moment.',
+  restoredTitle: 'Backup restored',
+  restoredBody: 'Your data is on this phone now. Carry on where you left off.',
+  rejectedTitle: 'Nothing was changed',
+  rejections: {
+    tooLarge: 'This file is larger than {{limit}} MB, which is too large for a Leeward backup.',
+    unreadable: 'This file couldn’t be opened. If it’s in cloud storage, download it first.',
+    empty: 'This file is empty. Copy or download the backup again.',
+    foreign: 'This isn’t a Leeward backup. Look for a file whose name starts with “leeward-backup”.',
+    truncated: 'This backup is cut off or damaged. Copy or download it again.',
+    newerVersion: 'This backup was made by a newer version of Leeward. Update the app, then try again.',
+    invalid: 'This backup has a missing or damaged value ({{fieldPath}}). Try another backup.',
+  },
+  localDataIncomplete:
+    'Some of the data on this phone can’t be read. Sort that out first, then restore again.',
+  interruptedTitle: 'The restore stopped part-way',
+  interruptedBody:
+    'Nothing you had is lost. Check that your phone has free space, then restore the same file again.',
+};

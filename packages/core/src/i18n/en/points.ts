@@ -1,1 +1,24 @@
-export const points = {};
+export const points = {
+  title: 'Points',
+  totalOverline: 'Collected so far',
+  total: '{{points}} points',
+  todayLabel: 'points today',
+  thisWeek: 'This week',
+  activeDays_one: '{{count}} active day',
+  activeDays_other: '{{count}} active days',
+  activeDay: '{{date}}: active',
+  history: 'History',
+  emptyTitle: 'No points yet',
+  emptyBody: 'Reading, practising and keeping your diary all count. Two minutes are enough to begin.',
+  emptyAction: 'Try a breathing round',
+  kinds: {
+    read: 'Chapter',
+    practise: 'Practice',
+    breathe: 'Breathing',
+    meditate: 'Meditation',
+    diary: 'Diary',
+    talkdown: 'Talk-down',
+    post: 'Community post',
+    task: 'Daily task',
+  },
+};

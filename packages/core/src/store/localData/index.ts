@@ -1,1 +1,4 @@
-export {};
+export * from './createBackup';
+export * from './deleteLocalData';
+export { IncompleteDataError } from './loadUserData';
+export * from './restoreBackup';
