@@ -8,7 +8,8 @@ import { createInMemoryApis } from './stand-ins/api/createInMemoryApis';
 async function createPlatformServices({ apiUrl, fontScale }: LaunchOptions): Promise<Services> {
   if (Platform.OS === 'web') {
     const { createBrowserServices } = await import('./browser/createBrowserServices');
-    if (fontScale !== 1) (await import('./browser/fontScale')).emulateFontScale(fontScale);
+    const { configurePage } = await import('./browser/configurePage');
+    configurePage(fontScale);
     return createBrowserServices(apiUrl);
   } else {
     const { createDeviceServices } = await import('@leeward/mobile/src/services/createDeviceServices');

@@ -27,7 +27,8 @@ async function runCommands(commands: ConcurrentlyCommandInput[]): Promise<void> 
 }
 
 function buildExpoCommand(env: Record<string, string>): ConcurrentlyCommandInput {
-  return { command: 'expo start', cwd: DEV_DIRECTORY, env };
+  // The root tsconfig.json covers dev/, so Expo must not write one there.
+  return { command: 'expo start', cwd: DEV_DIRECTORY, env: { ...env, EXPO_NO_TYPESCRIPT_SETUP: '1' } };
 }
 
 async function startWithServer(): Promise<void> {

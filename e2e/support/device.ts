@@ -4,7 +4,7 @@ import { TOKEN_KEY } from '../../dev/browser/storage';
 import type { LaunchOptions } from '../../dev/launchOptions';
 
 import { emulateNetwork, type NetworkControls } from './network';
-import { installSpeechSynthesis, recordOpenedUrls, setVisibilityState } from './pageScripts';
+import { installSpeechSynthesis, recordOpenedUrls, setPageVisible } from './pageScripts';
 import { getServerDetails } from './server';
 
 export interface DeviceOptions {
@@ -86,8 +86,7 @@ export async function emulateDevice(page: Page, options: DeviceOptions): Promise
     },
     getSpokenTexts: () => page.evaluate(() => window.spokenTexts),
     getOpenedUrls: () => page.evaluate(() => window.openedUrls),
-    setActivity: (activity) =>
-      page.evaluate(setVisibilityState, activity === 'active' ? 'visible' : 'hidden'),
+    setActivity: (activity) => page.evaluate(setPageVisible, activity === 'active'),
     setAuthenticationOutcome: (outcome) => {
       shouldAuthenticate = outcome === 'success';
     },

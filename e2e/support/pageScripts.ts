@@ -39,8 +39,11 @@ export function recordOpenedUrls(): void {
   };
 }
 
-export function setVisibilityState(visibilityState: DocumentVisibilityState): void {
-  Object.defineProperty(document, 'visibilityState', { value: visibilityState, configurable: true });
+export function setPageVisible(isVisible: boolean): void {
+  Object.defineProperty(document, 'visibilityState', {
+    value: isVisible ? 'visible' : 'hidden',
+    configurable: true,
+  });
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
