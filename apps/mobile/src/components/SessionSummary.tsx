@@ -10,6 +10,7 @@ import { useServices } from '../providers/contexts';
 
 import { ActionBar } from './ActionBar';
 import { Button } from './Button';
+import { HelpIconButton } from './HelpIconButton';
 import { Row } from './Row';
 import { ScrollBody } from './ScrollBody';
 import { SessionScreen } from './SessionScreen';
@@ -51,7 +52,7 @@ export function SessionSummary({
   useEffect(() => finishSession(), []);
 
   return (
-    <SessionScreen>
+    <SessionScreen headerAction={<HelpIconButton />}>
       <ScrollBody>
         <StatusView title={title} message={message}>
           <Row flexWrap="wrap" justifyContent="center" gap="s">
