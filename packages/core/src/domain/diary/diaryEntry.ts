@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { isoDateSchema, timestampSchema } from '../dates';
 
+import { episodeReviewSchema } from './episodeReview';
+
 export const MAX_ANXIETY_LEVEL = 10;
 export const MAX_NOTE_LENGTH = 1000;
 
@@ -14,6 +16,8 @@ export const diaryEntrySchema = z.object({
   influenceIds: z.array(z.string()),
   note: z.string().max(MAX_NOTE_LENGTH),
   episode: z.boolean(),
+  /** Ignored, but kept, while `episode` is false. */
+  review: z.optional(episodeReviewSchema),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });

@@ -1,3 +1,31 @@
 import type { Dictionary } from '../dictionary';
 
-export const influences: Dictionary['influences'] = {};
+export const influences: Dictionary['influences'] = {
+  title: 'Einflüsse',
+  introduction: 'Das kannst du in einem Eintrag antippen. Pass es an dein Leben an.',
+  groups: { positive: 'Tut dir gut', negative: 'Belastet dich', archived: 'Archiviert' },
+  archivedHint: 'In neuen Einträgen ausgeblendet, in früheren bleiben sie.',
+  polarity: 'Wie wirkt es auf dich?',
+  polarities: { positive: 'Tut gut', negative: 'Belastet mich' },
+  add: 'Einfluss hinzufügen',
+  newTitle: 'Neuer Einfluss',
+  editTitle: 'Einfluss ändern',
+  label: 'Name',
+  placeholders: { positive: 'Zum Beispiel Musik', negative: 'Zum Beispiel Nachrichten' },
+  labelErrors: {
+    required: 'Gib einen Namen ein',
+    tooLong: 'Höchstens {{maxLength}} Zeichen',
+    separator: 'Lass „;“ weg. Es trennt die Einflüsse in deinem Export.',
+    duplicate: 'Du hast schon einen Einfluss mit diesem Namen',
+    archivedDuplicate: 'So heißt ein archivierter Einfluss. Unter „Einflüsse“ kannst du ihn zurückholen.',
+  },
+  archive: 'Archivieren',
+  restore: 'Zurückholen',
+  archived: 'Einfluss archiviert',
+  restored: 'Einfluss zurückgeholt',
+  deleted: 'Gelöscht',
+  archivedInstead: 'Er kommt in Einträgen vor und wurde deshalb archiviert',
+  deletionRefused: 'Löschen geht erst, wenn dein ganzes Tagebuch geladen ist. Archivieren geht schon jetzt.',
+  emptyTitle: 'Keine Einflüsse',
+  emptyBody: 'Füge hinzu, was deine Tage prägt, etwa Schlaf oder Kaffee.',
+};

@@ -1,1 +1,16 @@
-export const diaryExport = {};
+export const diaryExport = {
+  title: 'Export',
+  bannerTitle: 'Your diary is yours',
+  introduction: 'It leaves this phone only when you send it.',
+  period: 'Period',
+  entryCount_one: '{{formattedCount}} entry',
+  entryCount_other: '{{formattedCount}} entries',
+  fileDescription: 'A CSV file for any spreadsheet, notes included',
+  emptyRange: 'No entries in this range',
+  sendMail: 'Export by e-mail',
+  share: 'Share',
+  mailSubject: 'Leeward diary, {{startDate}} to {{endDate}}',
+  shareFailed: 'The share sheet didn’t open. Please try again.',
+  therapistSummary: 'Summary for a doctor or therapist',
+  therapistSummaryHint: 'A short PDF to take along',
+};

@@ -1,1 +1,43 @@
-export const insights = {};
+export const insights = {
+  meanLevel: 'Average anxiety',
+  chartLabel_one: 'Anxiety chart, 0 to 10. {{count}} logged day, average {{mean}}.',
+  chartLabel_other:
+    'Anxiety chart, 0 to 10. {{count}} logged days, average {{mean}}, from {{first}} to {{last}}.',
+  episodeCount_one: '{{count}} panic attack',
+  episodeCount_other: '{{count}} panic attacks',
+  loggedDayCount_one: '{{count}} day logged',
+  loggedDayCount_other: '{{count}} days logged',
+  emptyPeriod: 'No entries in the last {{count}} days.',
+  associations: {
+    title: 'What goes with your anxiety',
+    subtitle: 'Days with it, compared with days without it',
+    dayCounts_one: '{{count}} day, {{dayCountWithout}} without',
+    dayCounts_other: '{{count}} days, {{dayCountWithout}} without',
+    notEnoughData: 'not enough data',
+    early: 'early result',
+    empty: 'Tap influences in your entries to see them compared here.',
+    explanation:
+      'This shows what goes together, not what causes what. A result needs {{count}} logged days with an influence and {{count}} without.',
+  },
+  weeks: {
+    title: 'Attacks per week',
+    subtitle: 'The last {{count}} weeks, up to today',
+    description: 'Week from {{date}}: {{summary}}',
+    noEntries: 'no entries',
+  },
+  reviews: {
+    title: 'Your own evidence',
+    subtitle_one: 'From {{count}} reviewed attack',
+    subtitle_other: 'From {{count}} reviewed attacks',
+    share: '{{count}} of {{total}}',
+    fearsOccurred: 'What you feared came true',
+    occurrences_one: '{{occurredCount}} of {{count}} time',
+    occurrences_other: '{{occurredCount}} of {{count}} times',
+    sensations: 'What you felt most often',
+    locations: 'Where it happened',
+    durations: 'How long it lasted',
+    copingStrategies: 'What helped',
+    start: 'Review your last attack',
+    invitation: 'Review an attack to see how often your fears come true, and what helps you.',
+  },
+};

@@ -1,2 +1,3 @@
 export * from './diaryStore';
+export * from './influenceActions';
 export * from './influencesStore';
