@@ -1,1 +1,2 @@
 export * from './contentBundle';
+export * from './measurePractice';

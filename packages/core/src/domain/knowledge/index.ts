@@ -1,1 +1,2 @@
-export {};
+export * from './chapterSearch';
+export * from './reading';

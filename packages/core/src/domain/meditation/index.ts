@@ -1,1 +1,2 @@
-export {};
+export * from './downloadFiles';
+export * from './listening';

@@ -1,3 +1,30 @@
 import type { Dictionary } from '../dictionary';
 
-export const measures: Dictionary['measures'] = {};
+export const measures: Dictionary['measures'] = {
+  bannerTitle: 'Übe an ruhigen Tagen',
+  bannerBody: 'Techniken mit Herz findest du auch in der Soforthilfe.',
+  favourite: 'Merken: {{title}}',
+  favouriteAdded: 'Für die Soforthilfe gemerkt',
+  favouriteRemoved: 'Nicht mehr gemerkt',
+  stepCount_one: '{{count}} Schritt',
+  stepCount_other: '{{count}} Schritte',
+  steps: 'Die Schritte',
+  advice: 'So übst du',
+  caution: 'Bitte beachte',
+  practise: 'Jetzt üben',
+  secondsLeft_one: 'Noch {{count}} Sekunde in diesem Schritt',
+  secondsLeft_other: 'Noch {{count}} Sekunden in diesem Schritt',
+  summary: {
+    practisedTitle: 'Gut geübt.',
+    practisedBody: 'Mit jeder Runde fällt dir die Technik leichter ein, wenn du sie brauchst.',
+    acuteTitle: 'Du bist dabeigeblieben.',
+    acuteBody: 'Wie auch immer es dir jetzt geht: Lass dir einen Moment Zeit.',
+    stoppedTitle: 'Aufhören ist in Ordnung.',
+    stoppedBody: 'Die Schritte sind da, wann immer du ihnen mehr Zeit geben magst.',
+    again: 'Noch einmal von vorn',
+  },
+  emptyTitle: 'Gerade keine Techniken',
+  emptyBody: 'Neue kommen mit der nächsten Aktualisierung.',
+  missingTitle: 'Diese Technik gibt es nicht mehr',
+  missingBody: 'Sie wurde bei einer Aktualisierung entfernt. Die anderen sind weiter für dich da.',
+};

@@ -1,3 +1,42 @@
 import type { Dictionary } from '../dictionary';
 
-export const meditation: Dictionary['meditation'] = {};
+export const meditation: Dictionary['meditation'] = {
+  play: 'Abspielen',
+  skipBack: '{{count}} Sekunden zurück',
+  skipForward: '{{count}} Sekunden vor',
+  position: 'Position',
+  positionValue: '{{position}} von {{duration}}',
+  showCaptions: 'Untertitel einblenden',
+  hideCaptions: 'Untertitel ausblenden',
+  voiceOff: 'Die Stimme ist aus',
+  voiceUnavailable: 'Die Stimme deines Handys ist nicht verfügbar. Folge den Untertiteln.',
+  loadFailedTitle: 'Audio ließ sich nicht laden',
+  loadFailedBody: 'Prüf deine Verbindung und versuch es noch einmal.',
+  loadOfflineBody: 'Offline kannst du nur heruntergeladene Meditationen hören.',
+  offlineTitle: 'Du bist offline',
+  offlineBody: 'Gerade kannst du nur heruntergeladene Meditationen hören.',
+  download: {
+    start: 'Herunterladen: {{title}}',
+    cancel: 'Download abbrechen: {{title}}',
+    remove: 'Download entfernen: {{title}}',
+    running: 'Wird geladen',
+    progress: '{{percent}} % geladen',
+    finished: 'Heruntergeladen',
+    unavailable: 'Nur mit Verbindung',
+    failed: 'Der Download hat nicht geklappt. Prüf Verbindung und Speicherplatz.',
+    removeTitle: 'Download entfernen?',
+    removeBody: '„{{title}}“ kannst du dann nur noch online hören.',
+    confirmRemove: 'Entfernen',
+  },
+  summary: {
+    title: 'Diese Zeit hat dir gehört.',
+    body: 'Bleib noch einen Moment, wenn du magst.',
+    skippedTitle: 'Hier endet die Meditation.',
+    skippedBody: 'Hör sie ganz, wann immer du Zeit dafür hast.',
+    again: 'Noch einmal hören',
+  },
+  emptyTitle: 'Gerade keine Meditationen',
+  emptyBody: 'Neue kommen mit der nächsten Aktualisierung.',
+  missingTitle: 'Diese Meditation gibt es nicht mehr',
+  missingBody: 'Sie wurde bei einer Aktualisierung entfernt. Die anderen sind weiter für dich da.',
+};

@@ -7,7 +7,8 @@ import type { ReadonlyStore } from '../persistentStore';
 import type { StoreDependencies } from '../storeDependencies';
 import { createTaskQueue } from '../taskQueue';
 
-import { getMediaFileName, listOfflineMediaPaths } from './mediaFiles';
+import { createMediaCache } from './mediaCache';
+import { listOfflineMediaPaths } from './mediaFiles';
 
 interface ContentState {
   bundles: Record<Locale, ContentBundle>;
@@ -16,7 +17,7 @@ interface ContentState {
 }
 
 export interface ContentStore extends ReadonlyStore<ContentState> {
-  /** Replaces bundled content with a newer cached copy. Never rejects. */
+  /** Replaces bundled content with a newer cached copy. Reads the cache once, and never rejects. */
   load: () => Promise<void>;
   /** Fetches a newer version and any missing media. A failure leaves the content as it was. Never rejects. */
   checkForUpdate: (locale: Locale) => Promise<void>;
@@ -28,82 +29,79 @@ function getCacheLocation(locale: Locale): FileLocation {
   return { directory: 'content', name: `${locale}.json` };
 }
 
-function getMediaLocation(mediaPath: string): FileLocation {
-  return { directory: 'content', name: getMediaFileName(mediaPath) };
+/** Returns the validated `candidate` if it is a newer version of `current`, and otherwise null. */
+function parseNewerBundle(current: ContentBundle, candidate: unknown): ContentBundle | null {
+  const { data } = contentBundleSchema.safeParse(candidate);
+  return data?.locale === current.locale && data.version > current.version ? data : null;
 }
 
-export function createContentStore({
-  bundledContent,
-  contentApi,
-  files,
-}: Pick<StoreDependencies, 'bundledContent' | 'contentApi' | 'files'>): ContentStore {
+export function createContentStore(
+  dependencies: Pick<StoreDependencies, 'bundledContent' | 'contentApi' | 'files'>,
+): ContentStore {
+  const { bundledContent, contentApi, files } = dependencies;
   const { setState, ...store } = createStore<ContentState>(() => ({
     bundles: bundledContent.bundles,
     mediaUris: {},
   }));
+  const mediaCache = createMediaCache(dependencies, (mediaPath, uri) =>
+    setState(({ mediaUris }) => ({ mediaUris: { ...mediaUris, [mediaPath]: uri } })),
+  );
   const enqueue = createTaskQueue();
-
-  /** Returns the validated `candidate` if it is a newer version for `locale`, and otherwise null. */
-  function parseNewerBundle(locale: Locale, candidate: unknown): ContentBundle | null {
-    const { data } = contentBundleSchema.safeParse(candidate);
-    return data?.locale === locale && data.version > store.getState().bundles[locale].version ? data : null;
-  }
+  let initialLoad: Promise<void> | undefined;
 
   function activateBundle(bundle: ContentBundle): void {
     setState(({ bundles }) => ({ bundles: { ...bundles, [bundle.locale]: bundle } }));
   }
 
   function listRemoteMediaPaths(): string[] {
-    const mediaPaths = Object.values(store.getState().bundles).flatMap(listOfflineMediaPaths);
-    return [...new Set(mediaPaths)].filter((mediaPath) => !bundledContent.mediaPaths.includes(mediaPath));
-  }
-
-  function registerMedia(mediaPath: string): void {
-    const uri = files.getUri(getMediaLocation(mediaPath));
-    setState(({ mediaUris }) => ({ mediaUris: { ...mediaUris, [mediaPath]: uri } }));
+    return Object.values(store.getState().bundles)
+      .flatMap(listOfflineMediaPaths)
+      .filter((mediaPath) => !bundledContent.mediaPaths.includes(mediaPath));
   }
 
   async function loadCachedBundle(locale: Locale): Promise<void> {
     const text = await files.readText(getCacheLocation(locale));
-    const bundle = text === null ? null : parseNewerBundle(locale, JSON.parse(text));
+    if (text === null) return;
+    const bundle = parseNewerBundle(store.getState().bundles[locale], JSON.parse(text));
     if (bundle) activateBundle(bundle);
   }
 
-  /** Unused media is deleted only at launch, because a running talk-down may still play it. */
-  async function loadMediaFiles(): Promise<void> {
-    const unusedNames = new Set(await files.listFileNames('content'));
-    for (const locale of LOCALES) unusedNames.delete(getCacheLocation(locale).name);
-    for (const mediaPath of listRemoteMediaPaths()) {
-      if (unusedNames.delete(getMediaFileName(mediaPath))) registerMedia(mediaPath);
-    }
-    for (const name of unusedNames) await files.deleteFile({ directory: 'content', name });
-  }
-
   async function loadCache(): Promise<void> {
-    await Promise.allSettled(LOCALES.map(loadCachedBundle));
-    await loadMediaFiles();
-  }
-
-  async function downloadMedia(mediaPath: string): Promise<void> {
-    await files.downloadFile(contentApi.getMediaUrl(mediaPath), getMediaLocation(mediaPath));
-    registerMedia(mediaPath);
-  }
-
-  async function updateContent(locale: Locale): Promise<void> {
-    const reply = await contentApi.getContent(locale, store.getState().bundles[locale].version);
-    const bundle = parseNewerBundle(locale, reply);
-    if (bundle) {
-      await files.writeText(getCacheLocation(locale), JSON.stringify(reply));
-      activateBundle(bundle);
+    const results = await Promise.allSettled(LOCALES.map(loadCachedBundle));
+    await mediaCache.registerStoredFiles(listRemoteMediaPaths());
+    // Only at launch can no talk-down be playing an unused file. An unread bundle may still use any file.
+    if (results.every(({ status }) => status === 'fulfilled')) {
+      await mediaCache.deleteFilesExcept(listRemoteMediaPaths());
     }
-    const missingPaths = listRemoteMediaPaths().filter((mediaPath) => !store.getState().mediaUris[mediaPath]);
-    await Promise.allSettled(missingPaths.map(downloadMedia));
   }
 
-  return {
-    ...store,
-    load: () => enqueue(loadCache).catch(() => undefined),
-    checkForUpdate: (locale) => enqueue(() => updateContent(locale)).catch(() => undefined),
-    reset: () => setState(store.getInitialState()),
-  };
+  function load(): Promise<void> {
+    initialLoad ??= loadCache().catch(() => undefined);
+    return initialLoad;
+  }
+
+  async function updateBundle(locale: Locale): Promise<void> {
+    const current = store.getState().bundles[locale];
+    const reply = await contentApi.getContent(locale, current.version);
+    const bundle = parseNewerBundle(current, reply);
+    if (!bundle) return;
+    // The reply is cached unparsed, so that a later release finds the fields that this one does not know.
+    await files.writeText(getCacheLocation(locale), JSON.stringify(reply));
+    activateBundle(bundle);
+  }
+
+  async function checkForUpdate(locale: Locale): Promise<void> {
+    // The reply must be compared with the cached version, not with the bundled one.
+    await load();
+    await enqueue(() => updateBundle(locale)).catch(() => undefined);
+    const { mediaUris } = store.getState();
+    await mediaCache.downloadFiles(listRemoteMediaPaths().filter((mediaPath) => !mediaUris[mediaPath]));
+  }
+
+  function reset(): void {
+    mediaCache.cancelDownloads();
+    setState(store.getInitialState());
+  }
+
+  return { ...store, load, checkForUpdate, reset };
 }
