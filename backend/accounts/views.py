@@ -16,9 +16,8 @@ from common.schema import describe_errors
 from common.views import PublicView
 
 
-def respond_with_new_session(user: User) -> Response:
-    session = {"token": sessions.create_session_token(user=user), "profile": user}
-    return Response(serializers.SessionSerializer(session).data)
+def respond_with_session(user: User, token: str) -> Response:
+    return Response(serializers.SessionSerializer({"token": token, "profile": user}).data)
 
 
 class SendCodeView(PublicView):
@@ -49,9 +48,8 @@ class VerifyCodeView(PublicView):
     def post(self, request: Request) -> Response:
         """Signs in with a code, and creates the account if the address has none."""
         data = serializers.VerifyCodeSerializer.parse_input(request.data)
-        return respond_with_new_session(
-            codes.authenticate_with_code(**data, client_address=get_client_address(request))
-        )
+        user = codes.authenticate_with_code(**data, client_address=get_client_address(request))
+        return respond_with_session(user, sessions.create_session_token(user=user))
 
 
 class PasswordSignInView(PublicView):
@@ -65,9 +63,10 @@ class PasswordSignInView(PublicView):
     )
     def post(self, request: Request) -> Response:
         data = serializers.PasswordSignInSerializer.parse_input(request.data)
-        return respond_with_new_session(
-            passwords.authenticate_with_password(**data, client_address=get_client_address(request))
+        user = passwords.authenticate_with_password(
+            **data, client_address=get_client_address(request)
         )
+        return respond_with_session(user, passwords.create_password_session_token(user=user))
 
 
 class SignOutView(MemberView):

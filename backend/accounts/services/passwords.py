@@ -3,7 +3,7 @@ from django.db import transaction
 
 from accounts import limits
 from accounts.models import User
-from accounts.services.sessions import revoke_all_sessions
+from accounts.services.sessions import create_session_token, revoke_all_sessions
 from common.database import release_connection
 from common.errors import ApiError, ErrorCode
 
@@ -20,6 +20,14 @@ def authenticate_with_password(*, email: str, password: str, client_address: str
         raise ApiError(ErrorCode.INVALID_CREDENTIALS, "The e-mail address or password is wrong.")
     limits.WRONG_PASSWORDS_PER_ADDRESS.refund(email)
     return user
+
+
+@transaction.atomic
+def create_password_session_token(*, user: User) -> str:
+    """Refuse if the password changed after `user` was loaded, while bcrypt was checking it."""
+    if not User.objects.select_for_update(no_key=True).filter(id=user.id, password=user.password):
+        raise ApiError(ErrorCode.INVALID_CREDENTIALS, "The password has changed.")
+    return create_session_token(user=user)
 
 
 def change_password(*, user: User, password: str, session_id: str) -> None:

@@ -3,6 +3,8 @@ from datetime import timedelta
 import pytest
 
 from accounts import limits
+from accounts.services.passwords import create_password_session_token
+from common.errors import ApiError
 from config.settings import base as base_settings
 from tests.api import ContractClient, get_error, get_field_errors, sign_in
 from tests.factories import UserFactory
@@ -43,6 +45,15 @@ def test_changed_password_replaces_the_old_one():
     set_password(sign_in(user), "another harbour 43")
 
     assert get_error(send_password(user.email)) == (400, "invalid_credentials")
+
+
+def test_sign_in_that_overlaps_a_password_change_gets_no_token():
+    authenticated_user = UserFactory(password=PASSWORD)
+
+    set_password(sign_in(authenticated_user), "another harbour 43")
+
+    with pytest.raises(ApiError, match="has changed"):
+        create_password_session_token(user=authenticated_user)
 
 
 def test_password_change_revokes_only_the_other_tokens(member, member_client):
