@@ -2,20 +2,28 @@
 
 import asyncio
 import json
+import logging
 from dataclasses import dataclass
 from enum import IntEnum
-from typing import Any
+from typing import TYPE_CHECKING, Any
 from uuid import UUID
 
+from asgiref.typing import ASGIReceiveCallable, ASGISendCallable
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.db import OperationalError
+from redis import RedisError
 from rest_framework.exceptions import AuthenticationFailed
 
 from accounts.authentication import authenticate_token
 from accounts.services.sessions import build_account_group_name
 from chat.models import Room
 from chat.services import build_room_group_name
+
+if TYPE_CHECKING:
+    from channels.consumer import _ChannelScope
+
+logger = logging.getLogger(__name__)
 
 AUTHENTICATION_TIMEOUT_S = 10
 IDLE_TIMEOUT_S = 75
@@ -64,8 +72,23 @@ class RoomConsumer(AsyncWebsocketConsumer):
     def room_id(self) -> str:
         return str(self.scope["url_route"]["kwargs"]["room_id"])
 
+    async def __call__(
+        self, scope: "_ChannelScope", receive: ASGIReceiveCallable, send: ASGISendCallable
+    ) -> None:
+        try:
+            await super().__call__(scope, receive, send)
+        except RedisError as error:
+            logger.warning("Cannot serve a socket through REDIS_URL: %r", error)
+            # The base class subscribes before it stores `send`.
+            self.base_send = send
+            await self.close_with_code(CloseCode.SERVICE_UNAVAILABLE)
+        finally:
+            self.cancel_timeout()
+
     async def dispatch(self, message: dict[str, Any]) -> None:
-        if self.is_closing and message["type"] != "websocket.disconnect":
+        if message["type"] == "websocket.disconnect":
+            self.is_closing = True
+        elif self.is_closing:
             return
         if message["type"] == "room.changed":
             # The base method closes database connections in a thread before every event. That
@@ -84,9 +107,6 @@ class RoomConsumer(AsyncWebsocketConsumer):
     async def connect(self) -> None:
         await self.accept()
         self.restart_timeout(AUTHENTICATION_TIMEOUT_S)
-
-    async def disconnect(self, code: int) -> None:
-        self.cancel_timeout()
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         self.cancel_timeout()

@@ -20,7 +20,10 @@ def run_server():
         thread.start()
         try:
             with httpx.Client(
-                base_url=base_url, timeout=60, limits=httpx.Limits(), trust_env=False
+                base_url=base_url,
+                timeout=60,
+                limits=httpx.Limits(max_keepalive_connections=0),
+                trust_env=False,
             ) as client:
                 yield client
         finally:

@@ -7,6 +7,7 @@ from websockets.sync.client import connect
 
 from accounts.services.sessions import create_session_token
 from chat import consumers
+from config.settings.services import build_channel_layers
 from tests.api import build_bearer_header, build_target
 from tests.contract import validate_against_schema
 from tests.factories import MessageFactory, RoomFactory, UserFactory
@@ -228,6 +229,13 @@ def test_idle_socket_times_out(join_room, monkeypatch):
     monkeypatch.setattr(consumers, "IDLE_TIMEOUT_S", 0.05)
 
     assert join_room().receive_close_code() == 4408
+
+
+def test_socket_is_refused_while_redis_is_down(connect_device, settings, unused_tcp_port):
+    settings.CHANNEL_LAYERS = build_channel_layers(f"redis://127.0.0.1:{unused_tcp_port}")
+
+    with pytest.raises(InvalidStatus, match="403"):
+        connect_device()
 
 
 def test_foreign_origin_is_refused(connect_device):
