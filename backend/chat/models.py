@@ -27,4 +27,4 @@ class Message(Post):
             *Post.Meta.constraints,
             models.UniqueConstraint(fields=["room", "sequence"], name="message_sequence_unique"),
         ]
-        indexes = [models.Index(fields=["room", "id"], name="message_room_index")]
+        indexes = [models.Index(fields=["room", "created_at", "id"], name="message_history_index")]

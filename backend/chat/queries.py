@@ -7,7 +7,7 @@ from posts.queries import POST_COLUMNS, build_block_filter, present_post
 
 MESSAGE_COLUMNS = (*POST_COLUMNS, "room_id", "sequence", "body")
 
-HISTORY_PAGINATOR = KeysetPaginator(("id",), descending=True)
+HISTORY_PAGINATOR = KeysetPaginator(("created_at", "id"), descending=True)
 
 
 def list_messages(

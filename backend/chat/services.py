@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 from rest_framework.renderers import JSONRenderer
 
@@ -24,6 +25,8 @@ def create_message(
 
 def insert_message(message: Message) -> None:
     [message.sequence] = allocate_sequences(room_id=message.room_id, count=1)
+    # Taken under the room's lock, so that time order is also id order.
+    message.created_at = timezone.now()
     message.save()
     broadcast_change(message_id=message.id)
 

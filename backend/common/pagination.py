@@ -34,7 +34,10 @@ class Page:
 
 @dataclass(frozen=True)
 class KeysetPaginator:
-    """`key_fields` must be unique together, and an index must end with them."""
+    """`key_fields` must be unique together, and an index must end with them.
+
+    Avoid `id` alone on a filtered list: PostgreSQL then scans the primary key instead.
+    """
 
     key_fields: tuple[str, ...]
     descending: bool = False

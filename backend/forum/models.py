@@ -40,4 +40,4 @@ class Reply(Post):
 
     class Meta(Post.Meta):
         verbose_name_plural = "replies"
-        indexes = [models.Index(fields=["thread", "id"], name="reply_thread_index")]
+        indexes = [models.Index(fields=["thread", "created_at", "id"], name="reply_order_index")]

@@ -13,7 +13,7 @@ THREAD_COLUMNS = (*POST_COLUMNS, "category_id", "title", "pinned", "reply_count"
 REPLY_COLUMNS = (*POST_COLUMNS, "thread_id", "body")
 
 THREAD_PAGINATOR = KeysetPaginator(("pinned", "last_reply_at", "id"), descending=True)
-REPLY_PAGINATOR = KeysetPaginator(("id",))
+REPLY_PAGINATOR = KeysetPaginator(("created_at", "id"))
 
 
 def list_threads(

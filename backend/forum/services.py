@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 
 from accounts.models import User
@@ -44,7 +45,9 @@ def insert_reply(reply: Reply) -> None:
     thread = lock_post(Thread, reply.thread_id)
     if thread.status != PostStatus.VISIBLE:
         raise ApiError(ErrorCode.POST_REMOVED, "A removed thread takes no replies.")
+    # Taken under the thread's lock, so that a reply never lands behind a reader's cursor.
+    reply.created_at = max(thread.last_reply_at, timezone.now())
     thread.reply_count += 1
-    thread.last_reply_at = max(thread.last_reply_at, reply.created_at)
+    thread.last_reply_at = reply.created_at
     thread.save(update_fields=["reply_count", "last_reply_at"])
     reply.save()

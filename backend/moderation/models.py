@@ -71,6 +71,13 @@ class Report(PostReference):
                 fields=["target_id", "target_type", "reporter"], name="report_once_per_user"
             )
         ]
+        indexes = [
+            models.Index(
+                fields=["target_id"],
+                condition=models.Q(status=ReportStatus.OPEN),
+                name="report_open_index",
+            )
+        ]
 
 
 class QueueEntry(PostReference):

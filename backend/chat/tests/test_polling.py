@@ -2,6 +2,7 @@ from concurrent.futures import ThreadPoolExecutor, wait
 
 import pytest
 from django.db import transaction
+from django.forms import model_to_dict
 
 from chat.models import Message
 from chat.services import create_message
@@ -38,6 +39,14 @@ def send_message(client, **fields):
 @pytest.mark.parametrize(("locale", "expected"), [("en", "Lounge"), ("de", "Wohnzimmer")])
 def test_rooms_ship_in_both_languages(visitor_client, locale, expected):
     assert visitor_client.get("/rooms", {"locale": locale}).json()[0]["name"] == expected
+
+
+def test_room_is_renamed_in_the_admin_site(admin_client, visitor_client):
+    fields = {**model_to_dict(RoomFactory()), "name_en": "Harbour"}
+
+    admin_client.post("/admin/chat/room/lounge/change/", fields)
+
+    assert visitor_client.get("/rooms").json()[0]["name"] == "Harbour"
 
 
 def test_history_pages_backwards_with_each_page_oldest_first(member_client):
