@@ -98,7 +98,7 @@ export function LevelSlider({
         </Box>
         <Text
           aria-hidden
-          variant="display"
+          variant="title"
           color={valueText ? 'primaryText' : 'textMuted'}
           style={styles.value}
         >
@@ -147,7 +147,7 @@ export function LevelSlider({
 }
 
 const styles = StyleSheet.create({
-  value: { minWidth: TOUCH_TARGET.regular, textAlign: 'right' },
+  value: { minWidth: TOUCH_TARGET.regular, fontSize: 40, lineHeight: 46, textAlign: 'right' },
   trackArea: { position: 'absolute', top: 0, bottom: 0, left: THUMB_SIZE / 2, right: THUMB_SIZE / 2 },
   track: { height: TRACK_HEIGHT, marginHorizontal: -TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2 },
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE, marginLeft: -THUMB_SIZE / 2, borderWidth: 3 },

@@ -16,7 +16,8 @@ export const diary: Dictionary['diary'] = {
     overwhelming: 'Überwältigend',
   },
   influenceQuestions: { positive: 'Was hat gutgetan?', negative: 'Was hat dich belastet?' },
-  addInfluence: { positive: 'Etwas hinzufügen, das guttut', negative: 'Etwas hinzufügen, das belastet' },
+  newInfluence: 'Neu …',
+  addInfluence: { positive: 'Neuer Einfluss, der guttut', negative: 'Neuer Einfluss, der belastet' },
   episodeSwitch: 'Ich hatte eine Panikattacke',
   episode: 'Panikattacke',
   date: 'Datum',
@@ -57,7 +58,7 @@ export const diary: Dictionary['diary'] = {
   review: {
     title: 'Rückblick',
     bannerTitle: 'Mit etwas Abstand',
-    introduction: 'Keine Minute. Lass aus, was du möchtest.',
+    introduction: 'Lass aus, was du magst.',
     offerTitle: 'Auf die Attacke zurückblicken?',
     offerBody: 'Das dauert keine Minute und hat Zeit, bis du so weit bist.',
     notNow: 'Jetzt nicht',

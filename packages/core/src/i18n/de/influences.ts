@@ -2,7 +2,7 @@ import type { Dictionary } from '../dictionary';
 
 export const influences: Dictionary['influences'] = {
   title: 'Einflüsse',
-  introduction: 'Das kannst du in einem Eintrag antippen. Pass es an dein Leben an.',
+  introduction: 'Leg fest, was du in einem Eintrag antippen kannst.',
   groups: { positive: 'Tut dir gut', negative: 'Belastet dich', archived: 'Archiviert' },
   archivedHint: 'In neuen Einträgen ausgeblendet, in früheren bleiben sie.',
   polarity: 'Wie wirkt es auf dich?',

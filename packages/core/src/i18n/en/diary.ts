@@ -14,7 +14,8 @@ export const diary = {
     overwhelming: 'Overwhelming',
   },
   influenceQuestions: { positive: 'What helped?', negative: 'What weighed on you?' },
-  addInfluence: { positive: 'Add something that helped', negative: 'Add something that weighed on you' },
+  newInfluence: 'New…',
+  addInfluence: { positive: 'New influence that helped', negative: 'New influence that weighed on you' },
   episodeSwitch: 'I had a panic attack',
   episode: 'Panic attack',
   date: 'Date',
@@ -55,7 +56,7 @@ export const diary = {
   review: {
     title: 'Episode review',
     bannerTitle: 'Looking back',
-    introduction: 'Under a minute. Skip whatever you like.',
+    introduction: 'Skip whatever you like.',
     offerTitle: 'Look back on that attack?',
     offerBody: 'It takes under a minute, whenever you feel ready.',
     notNow: 'Not now',

@@ -5,7 +5,7 @@ export const diaryExport = {
   period: 'Period',
   entryCount_one: '{{formattedCount}} entry',
   entryCount_other: '{{formattedCount}} entries',
-  fileDescription: 'A CSV file for any spreadsheet, notes included',
+  fileDescription: 'CSV spreadsheet, notes included',
   emptyRange: 'No entries in this range',
   sendMail: 'Export by e-mail',
   share: 'Share',

@@ -1,6 +1,6 @@
 export const influences = {
   title: 'Influences',
-  introduction: 'The things you can tap in an entry. Make them your own.',
+  introduction: 'Choose what you can tap in an entry.',
   groups: { positive: 'Helps you', negative: 'Weighs on you', archived: 'Archived' },
   archivedHint: 'Hidden from new entries. Earlier entries keep them.',
   polarity: 'How does it affect you?',

@@ -1,5 +1,46 @@
+import { type DiaryEntryFields, EPISODE_ENTRY_DRAFT } from '@leeward/core';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NavigationBar } from '../../../components/NavigationBar';
+import { Screen } from '../../../components/Screen';
+import { useLeaveHelpFlow } from '../../../hooks/useLeaveHelpFlow';
+import { useRecordActivity } from '../../../hooks/useRecordActivity';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import { useShowToast } from '../../../providers/ToastProvider';
+import { EntryForm } from '../entry/EntryForm';
+import { useAddEntry } from '../entry/useAddEntry';
+import { useEntryDraft } from '../entry/useEntryDraft';
 
 export function LogEpisodeScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation('diary');
+  const navigation = useNavigation();
+  const addEntry = useAddEntry();
+  const recordActivity = useRecordActivity();
+  const leaveHelpFlow = useLeaveHelpFlow();
+  const showToast = useShowToast();
+  const [draft, changeDraft] = useEntryDraft(EPISODE_ENTRY_DRAFT);
+  const [discardSheet, allowLeaving] = useUnsavedChangesGuard(draft.note.trim() !== '');
+
+  async function saveEpisode(fields: DiaryEntryFields): Promise<void> {
+    const { id, date, episode } = await addEntry(fields);
+    allowLeaving();
+    leaveHelpFlow();
+    const action = {
+      label: t('review.shortAction'),
+      onPress: () => navigation.navigate('EpisodeReview', { id, date }),
+    };
+    if (episode) showToast({ kind: 'success', message: t('episodeLogged'), action });
+    else showToast({ kind: 'success', message: t('entrySaved') });
+    await recordActivity({ kind: 'diary', refId: date }, { feedback: 'none' });
+  }
+
+  return (
+    <Screen>
+      <NavigationBar title={t('logEpisode')} />
+      <EntryForm draft={draft} onChange={changeDraft} submitLabel={t('saveEntry')} onSubmit={saveEpisode} />
+      {discardSheet}
+    </Screen>
+  );
 }
