@@ -3,6 +3,7 @@ import {
   breathingPreferencesSchema,
   DEFAULT_BREATHING_PREFERENCES,
 } from '../domain/breathing';
+import type { TaskSchedule } from '../domain/program';
 import { EMPTY_PROGRESS, type Progress, progressSchema } from '../domain/progress';
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '../domain/settings';
 
@@ -10,18 +11,22 @@ import { type CommunityStores, createCommunityStores } from './community';
 import { type ContentStore, createContentStore } from './content';
 import { createDiaryStore, createInfluencesStore, type DiaryStore, type InfluencesStore } from './diary';
 import { createDocumentStore, type DocumentStore } from './documentStore';
+import { createExposureStores, type ExposureStores } from './exposureHierarchy';
+import { createInteroceptiveStores, type InteroceptiveStores } from './interoceptiveExposure';
 import { createMeditationDownloadsStore, type MeditationDownloadsStore } from './meditation';
 import type { PersistentStore } from './persistentStore';
 import { createPointsStore, type PointsStore } from './pointsStore';
+import { createTaskScheduleStore } from './program';
 import type { StoreDependencies } from './storeDependencies';
 
-export interface Stores {
+export interface Stores extends ExposureStores, InteroceptiveStores {
   settings: DocumentStore<Settings>;
   breathing: DocumentStore<BreathingPreferences>;
   progress: DocumentStore<Progress>;
   influences: InfluencesStore;
   diary: DiaryStore;
   points: PointsStore;
+  taskSchedule: DocumentStore<TaskSchedule>;
   content: ContentStore;
   meditationDownloads: MeditationDownloadsStore;
   community: CommunityStores;
@@ -51,18 +56,23 @@ export function createStores(dependencies: StoreDependencies): Stores {
     influences: createInfluencesStore(storage),
     diary: createDiaryStore(storage),
     points: createPointsStore(dependencies),
+    taskSchedule: createTaskScheduleStore(storage),
+    ...createExposureStores(storage),
+    ...createInteroceptiveStores(storage),
     content: createContentStore(dependencies),
     meditationDownloads: createMeditationDownloadsStore(dependencies),
     community: createCommunityStores(dependencies),
   };
 }
 
-function listDocumentStores({ settings, breathing, progress, influences }: Stores): PersistentStore[] {
-  return [settings, breathing, progress, influences];
+function listDocumentStores(stores: Stores): PersistentStore[] {
+  const { settings, breathing, progress, influences, taskSchedule, exposureSteps, healthScreening } = stores;
+  return [settings, breathing, progress, influences, taskSchedule, exposureSteps, healthScreening];
 }
 
-function listHistoryStores({ diary, points }: Stores): PersistentStore[] {
-  return [diary, points];
+function listHistoryStores(stores: Stores): PersistentStore[] {
+  const { diary, points, exposureAttempts, interoceptiveTrials } = stores;
+  return [diary, points, exposureAttempts, interoceptiveTrials];
 }
 
 /** Lists the stores that hold the user's own records and preferences. */

@@ -3,7 +3,10 @@ import { z } from 'zod';
 import { breathingPreferencesSchema } from '../breathing';
 import { type IsoDate, timestampSchema } from '../dates';
 import { diaryEntrySchema, influenceSchema } from '../diary';
+import { exposureAttemptSchema, exposureStepSchema } from '../exposureHierarchy';
+import { healthScreeningSchema, interoceptiveTrialSchema } from '../interoceptiveExposure';
 import { pointEventSchema, sumPoints } from '../points';
+import { skippedTaskSchema } from '../program';
 import { progressSchema } from '../progress';
 import { settingsSchema } from '../settings';
 
@@ -18,6 +21,11 @@ const backupDataSchema = z.strictObject({
   influences: z.array(influenceSchema).nullable(),
   diary: z.array(diaryEntrySchema),
   points: z.array(pointEventSchema),
+  skippedTasks: z.array(skippedTaskSchema).optional(),
+  exposureSteps: z.array(exposureStepSchema).optional(),
+  exposureAttempts: z.array(exposureAttemptSchema).optional(),
+  healthScreening: healthScreeningSchema.nullable().optional(),
+  interoceptiveTrials: z.array(interoceptiveTrialSchema).optional(),
 });
 
 export const backupSchema = z.object({
@@ -34,7 +42,15 @@ export type Backup = z.infer<typeof backupSchema>;
 export type BackupData = Backup['data'];
 
 export interface BackupCount {
-  kind: 'entries' | 'influences' | 'points' | 'chapters' | 'favourites' | 'presets';
+  kind:
+    | 'entries'
+    | 'influences'
+    | 'points'
+    | 'chapters'
+    | 'favourites'
+    | 'presets'
+    | 'exposureSteps'
+    | 'interoceptiveTrials';
   count: number;
 }
 
@@ -47,6 +63,8 @@ export function countBackupContents(data: BackupData): BackupCount[] {
     { kind: 'chapters', count: data.progress.readChapters.length },
     { kind: 'favourites', count: data.progress.favouriteMeasureIds.length },
     { kind: 'presets', count: data.breathing.presets.length },
+    { kind: 'exposureSteps', count: data.exposureSteps?.length ?? 0 },
+    { kind: 'interoceptiveTrials', count: data.interoceptiveTrials?.length ?? 0 },
   ];
   return counts.filter(({ count }) => count > 0);
 }

@@ -32,6 +32,8 @@ export const backup: Dictionary['backup'] = {
     chapters: 'Gelesene Kapitel',
     favourites: 'Lieblingstechniken',
     presets: 'Atemvorlagen',
+    exposureSteps: 'Stufen der Angstleiter',
+    interoceptiveTrials: 'Runden der Körperübungen',
   },
   restoring: 'Daten werden übernommen',
   keepOpen: 'Lass Leeward einen Moment geöffnet.',

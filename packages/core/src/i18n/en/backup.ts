@@ -2,7 +2,7 @@ export const backup = {
   title: 'Backup and restore',
   introTitle: 'Take it with you',
   introBody:
-    'Your diary isn’t part of your phone’s own backup. Save a file now and then, and restore it on any phone.',
+    'Your diary isn’t part of your phone’s own backup. Save a file now and then, so that you keep everything when you change or lose your phone.',
   privacyHint: 'Anyone who has the file can read it, so keep it somewhere private.',
   create: 'Make a backup',
   creating: 'Making your backup',
@@ -29,6 +29,8 @@ export const backup = {
     chapters: 'Chapters read',
     favourites: 'Favourite measures',
     presets: 'Breathing presets',
+    exposureSteps: 'Fear ladder steps',
+    interoceptiveTrials: 'Sensation practice rounds',
   },
   restoring: 'Restoring your data',
   keepOpen: 'Keep Leeward open for a moment.',

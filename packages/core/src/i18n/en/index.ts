@@ -7,10 +7,12 @@ import { community } from './community';
 import { diary } from './diary';
 import { diaryExport } from './diaryExport';
 import { emergency } from './emergency';
+import { exposureHierarchy } from './exposureHierarchy';
 import { help } from './help';
 import { home } from './home';
 import { influences } from './influences';
 import { insights } from './insights';
+import { interoceptiveExposure } from './interoceptiveExposure';
 import { knowledge } from './knowledge';
 import { lock } from './lock';
 import { measures } from './measures';
@@ -19,6 +21,7 @@ import { moderation } from './moderation';
 import { points } from './points';
 import { program } from './program';
 import { settings } from './settings';
+import { therapistSummary } from './therapistSummary';
 
 export const en = {
   account,
@@ -30,10 +33,12 @@ export const en = {
   diary,
   diaryExport,
   emergency,
+  exposureHierarchy,
   help,
   home,
   influences,
   insights,
+  interoceptiveExposure,
   knowledge,
   lock,
   measures,
@@ -42,4 +47,5 @@ export const en = {
   points,
   program,
   settings,
+  therapistSummary,
 };

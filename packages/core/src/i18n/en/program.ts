@@ -1,1 +1,29 @@
-export const program = {};
+export const program = {
+  section: 'Courage',
+  title: 'Your programme',
+  todayTask: 'Today’s task · +{{points}}',
+  todayTaskDone: 'Today’s task is done',
+  nextTaskTomorrow: 'The next one comes tomorrow',
+  taskAward: 'Today’s task +{{points}}',
+  weekProgress: 'Week {{week}} of {{total}}',
+  week: 'Week {{week}}',
+  taskProgress: '{{done}} of {{total}} done',
+  finishedOverline: 'Programme complete',
+  finishedTitle: 'Keep it going',
+  finishedSummary: 'You have been through every week. From here, a different task comes up each day.',
+  weeksTitle: 'Week by week',
+  weeksSubtitle: 'One task a day. A week ends when its tasks do, so a break costs nothing.',
+  skip: 'Skip this task',
+  skipped: 'Task skipped',
+  statuses: {
+    open: 'To come',
+    today: 'Today',
+    done: 'Done',
+    skipped: 'Skipped',
+  },
+  professionalHelp: {
+    title: 'You don’t have to do this alone',
+    body: 'Going by your Diary, attacks have not become rarer since you began. That is not your fault, and it is a good reason to talk to a doctor or therapist.',
+    action: 'Prepare a summary',
+  },
+};

@@ -3,6 +3,7 @@ import { listRecords } from '../../domain/recordsByMonth';
 import type { Stores } from '../stores';
 
 import { loadUserData } from './loadUserData';
+import { collectRecoveryData } from './recoveryData';
 import { runExclusively } from './runExclusively';
 
 function collectBackupData(stores: Stores): BackupData {
@@ -14,6 +15,7 @@ function collectBackupData(stores: Stores): BackupData {
     influences: stores.influences.getState().value,
     diary: listRecords(stores.diary.getState().months),
     points: listRecords(stores.points.getState().months),
+    ...collectRecoveryData(stores),
   };
 }
 

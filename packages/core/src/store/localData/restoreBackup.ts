@@ -13,6 +13,7 @@ import type { Stores } from '../stores';
 
 import { IncompleteDataError, loadUserData } from './loadUserData';
 import { planMonthlyWrites, type PlannedWrite, planVersionedWrites } from './monthlyWrites';
+import { planRecoveryWrites } from './recoveryData';
 import { runExclusively } from './runExclusively';
 
 interface RestoreOptions {
@@ -34,6 +35,7 @@ function planWrites(stores: Stores, data: BackupData, locale: Locale): PlannedWr
   return [
     ...planDiaryWrites(stores, data, locale),
     ...planMonthlyWrites(stores.points, data.points, mergePointEvents),
+    ...planRecoveryWrites(stores, data),
     () => stores.progress.update((local) => mergeProgress(local, data.progress)),
     () => stores.breathing.update((local) => mergeBreathingPreferences(local, data.breathing)),
     () => stores.settings.update((local) => mergeSettings(local, data.settings)),

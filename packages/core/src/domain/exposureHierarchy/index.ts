@@ -1,0 +1,3 @@
+export * from './exposureAttempt';
+export * from './exposureStep';
+export * from './stepProgress';

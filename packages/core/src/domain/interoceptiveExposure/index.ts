@@ -1,0 +1,2 @@
+export * from './healthScreening';
+export * from './interoceptiveTrial';
