@@ -8,7 +8,7 @@ export function configurePage(fontScale: number): void {
   enableScreens();
 
   const style = document.createElement('style');
-  style.textContent = 'input, textarea { outline: none }';
+  style.textContent = 'input, textarea { outline: none } textarea { field-sizing: content }';
   document.head.append(style);
 
   if (fontScale !== 1) emulateFontScale(fontScale);
