@@ -1,3 +1,13 @@
 import type { Dictionary } from '../dictionary';
 
-export const chat: Dictionary['chat'] = {};
+export const chat: Dictionary['chat'] = {
+  welcome: { title: 'Ein bisschen Gesellschaft', body: 'Schau rein, sag Hallo oder lies einfach mit.' },
+  rooms: 'Räume',
+  composer: 'Deine Nachricht',
+  live: 'Verbunden',
+  polling: 'Lädt alle paar Sekunden',
+  earlier: 'Frühere Nachrichten',
+  you: 'Du',
+  messageHint: 'Öffnet die Optionen zu dieser Nachricht',
+  empty: { title: 'Hier ist es still', body: 'Sag Hallo. Die anderen sehen es, wenn sie vorbeischauen.' },
+};

@@ -1,3 +1,42 @@
 import type { Dictionary } from '../dictionary';
 
-export const moderation: Dictionary['moderation'] = {};
+export const moderation: Dictionary['moderation'] = {
+  report: {
+    title: 'Beitrag melden',
+    intro: 'Was stimmt damit nicht? Die Person erfährt nicht, wer den Beitrag gemeldet hat.',
+    emergency: 'Meldungen werden nicht sofort gelesen. Wenn jemand in Gefahr ist, wähle den Notruf.',
+    send: 'Meldung senden',
+    sent: 'Gemeldet. Danke dir.',
+  },
+  reasons: { harm: 'Gefahr', spam: 'Spam', abuse: 'Angriff', other: 'Anderes' },
+  reasonDescriptions: {
+    harm: 'Selbstverletzung oder riskanter Rat',
+    spam: 'Werbung oder Heilsversprechen',
+    abuse: 'Beleidigung, Belästigung oder Hass',
+    other: 'Ein anderer Verstoß gegen die Regeln',
+  },
+  queue: 'Gemeldete Beiträge',
+  waiting: '{{total}} zu prüfen',
+  empty: { title: 'Nichts zu prüfen', body: 'Gemeldete Beiträge erscheinen hier.' },
+  kinds: { thread: 'Thema', reply: 'Antwort', message: 'Nachricht' },
+  autoHidden: 'Automatisch ausgeblendet. „Abweisen“ stellt das Thema wieder her.',
+  mutedUntil: 'Stumm bis {{date}}',
+  openThread: 'Thema öffnen',
+  openRoom: 'Raum öffnen',
+  hide: 'Ausblenden',
+  hideTitle: 'Beitrag ausblenden?',
+  hideBody: 'Alle sehen an seiner Stelle „entfernt“. Das lässt sich nicht rückgängig machen.',
+  hidden: 'Beitrag ausgeblendet',
+  dismiss: 'Abweisen',
+  dismissed: 'Meldungen abgewiesen',
+  mute: 'Stummschalten',
+  muteTitle: '{{name}} stummschalten',
+  muteBody: 'Der Beitrag wird dabei ausgeblendet. Die Person kann weiter lesen, aber nicht schreiben.',
+  muteDays: 'Anzahl der Tage',
+  muteDaysInvalid: 'Gib eine ganze Zahl von 1 bis {{max}} ein.',
+  dayCount_one: '{{count}} Tag',
+  dayCount_other: '{{count}} Tage',
+  muteConfirm_one: '{{count}} Tag stummschalten',
+  muteConfirm_other: '{{count}} Tage stummschalten',
+  muted: 'Stummgeschaltet und ausgeblendet',
+};

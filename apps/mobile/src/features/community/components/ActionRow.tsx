@@ -1,0 +1,19 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+
+import { IconBadge } from '../../../components/IconBadge';
+import { ListRow } from '../../../components/ListRow';
+import type { Tone } from '../../../theme';
+
+export const ACTION_BADGE_SIZE = 36;
+
+interface ActionRowProps {
+  title: string;
+  icon: LucideIcon;
+  tone?: Tone;
+  onPress: () => void;
+}
+
+export function ActionRow({ icon, tone, ...rowProps }: ActionRowProps): ReactNode {
+  return <ListRow {...rowProps} leading={<IconBadge icon={icon} tone={tone} size={ACTION_BADGE_SIZE} />} />;
+}

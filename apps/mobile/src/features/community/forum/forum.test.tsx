@@ -1,0 +1,207 @@
+import { SLOW_LATENCY_MS } from '@leeward/dev/stand-ins/api/connection';
+import { createInMemoryServices } from '@leeward/dev/stand-ins/createInMemoryServices';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime, enterText, restartApp, settleAfter } from '../../../testing/renderApp';
+import {
+  CACHE_WRITE_DELAY_MS,
+  createOtherClient,
+  getCachedText,
+  openCommunity,
+  openCommunityTab,
+  pressAndLoad,
+} from '../testing/communityApp';
+
+const NEW_THREAD = { categoryId: 'questions', title: 'A new question', body: 'Does it get easier?' };
+
+async function postThread(body = NEW_THREAD.body) {
+  await pressAndLoad('New thread');
+  await pressAndLoad('Questions', 'radio');
+  await enterText('Title', NEW_THREAD.title);
+  await enterText('Your post', body);
+  await pressAndLoad('Post');
+}
+
+function pressFirstButton(name: string) {
+  const [button] = screen.getAllByRole('button', { name });
+  return settleAfter(() => button && fireEvent.press(button));
+}
+
+test('acceptance check 10: a thread reported by 3 users shows "removed" and is in the queue', async () => {
+  const services = createInMemoryServices();
+  const { id } = await createOtherClient(services, 'igel').createThread(NEW_THREAD);
+  for (const login of ['otter', 'fern', 'pebble']) {
+    await createOtherClient(services, login).createReport({
+      targetType: 'thread',
+      targetId: id,
+      reason: 'harm',
+    });
+  }
+
+  await openCommunity('robin', services);
+  expect(screen.getByText('removed')).toBeOnTheScreen();
+  expect(screen.queryByText(NEW_THREAD.title)).toBeNull();
+
+  screen.unmount();
+  await openCommunity('moderator', services);
+  await pressAndLoad(/^Moderation queue/);
+  expect(screen.getByText(NEW_THREAD.title)).toBeOnTheScreen();
+  expect(screen.getByText('Harm · 3')).toBeOnTheScreen();
+});
+
+test('a posted thread opens and earns 2 points', async () => {
+  await openCommunity('robin');
+
+  await postThread();
+
+  expect(screen.getByRole('heading', { name: NEW_THREAD.title })).toBeOnTheScreen();
+  expect(screen.getByText('+2 points')).toBeOnTheScreen();
+});
+
+test('a post that succeeds during Help now neither closes it nor shows points', async () => {
+  const services = await openCommunity('robin');
+  services.apiConnection.setMode('slow');
+  await postThread();
+
+  await pressAndLoad('Help now');
+  await advanceTime(SLOW_LATENCY_MS);
+
+  expect(screen.getByText('Quick breathing')).toBeOnTheScreen();
+  expect(screen.queryByText('+2 points')).toBeNull();
+});
+
+test('an empty thread gets an error beside each field', async () => {
+  await openCommunity('robin');
+  await pressAndLoad('New thread');
+
+  await pressAndLoad('Post');
+
+  expect(screen.getByText('Choose a category.')).toBeOnTheScreen();
+  expect(screen.getByText('At least 3 characters')).toBeOnTheScreen();
+  expect(screen.getByText('Write something first.')).toBeOnTheScreen();
+});
+
+test('the sixth thread in an hour shows the hourly limit and keeps its text', async () => {
+  const services = await openCommunity('robin');
+  const otherPhone = createOtherClient(services, 'robin');
+  await Promise.all(Array.from({ length: 5 }, () => otherPhone.createThread(NEW_THREAD)));
+
+  await postThread();
+
+  expect(screen.getByText('You’ve reached the hourly limit. Try again in 60 min.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your post')).toHaveDisplayValue(NEW_THREAD.body);
+});
+
+test('crisis language shows the country’s resources first, and the thread can still be sent', async () => {
+  const services = await openCommunity('robin');
+
+  await postThread('I want to die');
+  expect(screen.getByText('Samaritans')).toBeOnTheScreen();
+  const { items } = await createOtherClient(services, 'otter').listThreads({});
+  expect(items.map(({ title }) => title)).not.toContain(NEW_THREAD.title);
+
+  await pressAndLoad('Send my post');
+  expect(screen.getByRole('heading', { name: NEW_THREAD.title })).toBeOnTheScreen();
+});
+
+test('a thread written offline survives a restart and is not sent on reconnecting', async () => {
+  const services = await openCommunity('robin');
+  await settleAfter(() => services.network.setOnline(false));
+  await postThread();
+
+  await settleAfter(() => services.network.setOnline(true));
+  await restartApp(services);
+  await openCommunityTab();
+  expect(screen.queryByText(NEW_THREAD.title)).toBeNull();
+
+  await pressAndLoad('New thread');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue(NEW_THREAD.title);
+});
+
+test('cached threads stay readable across repeated offline launches', async () => {
+  const services = await openCommunity('robin');
+  await settleAfter(() => services.network.setOnline(false));
+
+  for (let launchCount = 0; launchCount < 2; launchCount += 1) {
+    await advanceTime(CACHE_WRITE_DELAY_MS);
+    await restartApp(services);
+    await openCommunityTab();
+  }
+
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  expect(screen.getByText('Two stops on the train')).toBeOnTheScreen();
+});
+
+test('a reply appears in its thread and in the list’s count', async () => {
+  await openCommunity('robin');
+  await pressAndLoad(/^A week of mornings/);
+
+  await enterText('Write a reply', 'Seven is a lot!');
+  await pressAndLoad('Send');
+  expect(screen.getByText('Seven is a lot!')).toBeOnTheScreen();
+
+  await pressAndLoad('Back');
+  expect(screen.getByRole('button', { name: /^A week of mornings.*1 reply/ })).toBeOnTheScreen();
+});
+
+test('a deleted thread shows "removed" and leaves every cached list', async () => {
+  const services = await openCommunity('fern');
+  await pressAndLoad('Small wins', 'radio');
+  await pressAndLoad(/^A week of mornings/);
+
+  await pressAndLoad('Options for the post by Fern (demo)');
+  await pressAndLoad('Delete');
+  await pressAndLoad('Delete');
+  await advanceTime(CACHE_WRITE_DELAY_MS);
+
+  expect(screen.getByText('removed')).toBeOnTheScreen();
+  expect(getCachedText(services)).not.toContain('A week of mornings');
+});
+
+test('a report reaches the queue with its reason', async () => {
+  const services = await openCommunity('robin');
+  await pressAndLoad(/^A week of mornings/);
+
+  await pressAndLoad('Options for the post by Fern (demo)');
+  await pressAndLoad('Report');
+  await pressAndLoad(/^Abuse/, 'radio');
+  await pressAndLoad('Send report');
+
+  const { items } = await createOtherClient(services, 'moderator').listQueue({});
+  expect(items.at(-1)).toMatchObject({
+    title: 'A week of mornings',
+    reasons: [{ reason: 'abuse', count: 1 }],
+  });
+});
+
+test('a moderator pins a thread from its menu', async () => {
+  await openCommunity('moderator');
+  await pressAndLoad(/^A week of mornings/);
+
+  await pressAndLoad('Options for the post by Fern (demo)');
+  await pressAndLoad('Pin to the top');
+  await pressAndLoad('Back');
+
+  expect(screen.getByRole('button', { name: 'A week of mornings, Pinned' })).toBeOnTheScreen();
+});
+
+test('Dismiss takes a post out of the queue', async () => {
+  await openCommunity('moderator');
+  await pressAndLoad('Moderation queue, 2 to review');
+
+  await pressFirstButton('Dismiss');
+
+  expect(screen.queryByText('My drops end panic in three days')).toBeNull();
+  expect(screen.getByText('Herbal drops, half price this week only.')).toBeOnTheScreen();
+});
+
+test('Mute applies the number of days that was entered', async () => {
+  await openCommunity('moderator');
+  await pressAndLoad(/^Moderation queue/);
+
+  await pressFirstButton('Mute');
+  await enterText('Number of days', '12');
+  await pressAndLoad('Mute for 12 days');
+
+  expect(screen.getByText('Muted until 20 January 2027 at 12:00')).toBeOnTheScreen();
+});

@@ -1,0 +1,52 @@
+import { COMMUNITY_CACHE_FILE } from '@leeward/core';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+
+import type { Services } from '../../../services/types';
+
+/** The `meta` of a query that stays readable offline. Chat and moderation data never reach the disk. */
+export const PERSISTED = { isPersisted: true };
+
+const MAX_CACHE_AGE_MS = 14 * 86_400_000;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // `always` makes a request fail offline instead of waiting, so that no post is ever queued.
+      queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, gcTime: Infinity },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/** A query whose last refresh failed is stored with its data and without the failure. */
+function serializeCache(cache: PersistedClient): string {
+  const queries = cache.clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+  }));
+  return JSON.stringify({ ...cache, clientState: { queries, mutations: [] } });
+}
+
+export function createPersistOptions({
+  files,
+  deviceInfo,
+}: Services): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
+    buster: deviceInfo.appVersion,
+    maxAge: MAX_CACHE_AGE_MS,
+    persister: createAsyncStoragePersister({
+      serialize: serializeCache,
+      storage: {
+        getItem: () => files.readText(COMMUNITY_CACHE_FILE),
+        setItem: (_key, text) => files.writeText(COMMUNITY_CACHE_FILE, text),
+        removeItem: () => files.deleteFile(COMMUNITY_CACHE_FILE),
+      },
+    }),
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) =>
+        meta?.isPersisted === true && Date.now() - state.dataUpdatedAt < MAX_CACHE_AGE_MS,
+    },
+  };
+}
