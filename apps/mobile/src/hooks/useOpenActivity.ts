@@ -6,7 +6,7 @@ export function useOpenActivity(): (activity: Activity) => void {
   const navigation = useNavigation();
 
   return ({ kind, refId }) => {
-    const openers: Partial<Record<Activity['kind'], () => void>> = {
+    const openers: Record<Activity['kind'], () => void> = {
       read: () => navigation.navigate('Chapter', { chapterId: refId }),
       practise: () => navigation.navigate('MeasureDetail', { measureId: refId }),
       meditate: () => navigation.navigate('MeditationPlayer', { meditationId: refId }),
@@ -15,7 +15,11 @@ export function useOpenActivity(): (activity: Activity) => void {
         navigation.navigate('Tabs', { screen: 'Practice', params: { section: 'breathing' } }, { pop: true }),
       diary: () =>
         navigation.navigate('Tabs', { screen: 'Diary', params: { section: 'today' } }, { pop: true }),
+      review: () => navigation.navigate('EpisodeReview'),
+      hierarchy: () => navigation.navigate('ExposureHierarchy'),
+      exposure: () => navigation.navigate('ExposureHierarchy'),
+      interoceptive: () => navigation.navigate('InteroceptiveExercise', { exerciseId: refId }),
     };
-    openers[kind]?.();
+    openers[kind]();
   };
 }

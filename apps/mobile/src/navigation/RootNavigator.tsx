@@ -10,12 +10,16 @@ import type { ReactNode } from 'react';
 import { breathingRoutes } from '../features/breathing/routes';
 import { communityRoutes } from '../features/community/routes';
 import { diaryRoutes } from '../features/diary/routes';
+import { exposureHierarchyRoutes } from '../features/exposureHierarchy/routes';
 import { helpRoutes, trustedContactRoutes } from '../features/help/routes';
+import { interoceptiveExposureRoutes } from '../features/interoceptiveExposure/routes';
 import { knowledgeRoutes } from '../features/knowledge/routes';
 import { measurePracticeRoutes, measureRoutes } from '../features/measures/routes';
 import { meditationRoutes } from '../features/meditation/routes';
 import { pointsRoutes } from '../features/points/routes';
+import { programRoutes } from '../features/program/routes';
 import { settingsRoutes } from '../features/settings/routes';
+import { therapistSummaryRoutes } from '../features/therapistSummary/routes';
 import { useIsDarkTheme, useThemeTokens } from '../theme';
 
 import { HelpRouteLayout, PrivateRouteLayout } from './RouteLayouts';
@@ -29,11 +33,15 @@ const RootStack = createStackNavigator({
     Tabs: TabNavigator,
     ...communityRoutes,
     ...diaryRoutes,
+    ...exposureHierarchyRoutes,
+    ...interoceptiveExposureRoutes,
     ...knowledgeRoutes,
     ...measureRoutes,
     ...meditationRoutes,
     ...pointsRoutes,
+    ...programRoutes,
     ...settingsRoutes,
+    ...therapistSummaryRoutes,
     ...trustedContactRoutes,
   },
   groups: {

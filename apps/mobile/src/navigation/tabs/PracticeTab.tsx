@@ -11,12 +11,14 @@ import { BreathingSetup } from '../../features/breathing/components/BreathingSet
 import { MeasureList } from '../../features/measures/components/MeasureList';
 import { MeditationList } from '../../features/meditation/components/MeditationList';
 
-const SECTIONS = ['measures', 'breathing', 'meditation'] as const;
+import { RecoverySection } from './RecoverySection';
+
+const SECTIONS = ['measures', 'breathing', 'meditation', 'recovery'] as const;
 
 type Props = StaticScreenProps<{ section?: (typeof SECTIONS)[number] } | undefined>;
 
 export function PracticeTab({ route }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'program']);
   const navigation = useNavigation();
   const section = route.params?.section ?? 'measures';
 
@@ -27,7 +29,10 @@ export function PracticeTab({ route }: Props): ReactNode {
       </TitleBar>
       <Box paddingHorizontal="l" paddingBottom="s">
         <SegmentedControl
-          options={SECTIONS.map((value) => ({ value, label: t(`sections.${value}`) }))}
+          options={SECTIONS.map((value) => ({
+            value,
+            label: t(value === 'recovery' ? 'program:section' : `sections.${value}`),
+          }))}
           value={section}
           onChange={(value) =>
             navigation.navigate('Tabs', { screen: 'Practice', params: { section: value } })
@@ -37,6 +42,7 @@ export function PracticeTab({ route }: Props): ReactNode {
       {section === 'measures' && <MeasureList />}
       {section === 'breathing' && <BreathingSetup />}
       {section === 'meditation' && <MeditationList />}
+      {section === 'recovery' && <RecoverySection />}
     </Screen>
   );
 }

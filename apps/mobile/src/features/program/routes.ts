@@ -1,0 +1,3 @@
+import { RecoveryProgramScreen } from './screens/RecoveryProgramScreen';
+
+export const programRoutes = { RecoveryProgram: RecoveryProgramScreen };

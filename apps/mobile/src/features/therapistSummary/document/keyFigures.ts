@@ -1,0 +1,20 @@
+import { formatNumber, type Locale, type TherapistSummary } from '@leeward/core';
+
+interface KeyFigure {
+  key: 'loggedDays' | 'meanLevel' | 'episodes' | 'episodesPerWeek' | 'attempts';
+  value: string;
+}
+
+export function listKeyFigures(
+  { insights, episodesPerWeek, attemptCount }: TherapistSummary,
+  locale: Locale,
+): KeyFigure[] {
+  const formatMean = (mean: number | null): string => (mean === null ? '–' : formatNumber(mean, locale, 1));
+  return [
+    { key: 'loggedDays', value: formatNumber(insights.days.length, locale) },
+    { key: 'meanLevel', value: formatMean(insights.meanLevel) },
+    { key: 'episodes', value: formatNumber(insights.episodeCount, locale) },
+    { key: 'episodesPerWeek', value: formatMean(episodesPerWeek) },
+    { key: 'attempts', value: formatNumber(attemptCount, locale) },
+  ];
+}

@@ -1,0 +1,3 @@
+import { TherapistSummaryScreen } from './screens/TherapistSummaryScreen';
+
+export const therapistSummaryRoutes = { TherapistSummary: TherapistSummaryScreen };
