@@ -4,7 +4,7 @@ export const backup: Dictionary['backup'] = {
   title: 'Datensicherung',
   introTitle: 'Nimm alles mit',
   introBody:
-    'Dein Tagebuch ist nicht im Backup deines Handys enthalten. Sichere es ab und zu als Datei, dann kannst du es auf jedem Handy wiederherstellen.',
+    'Dein Tagebuch ist nicht im Backup deines Handys enthalten. Sichere es deshalb ab und zu als Datei.',
   privacyHint: 'Wer die Datei hat, kann sie lesen. Bewahre sie deshalb gut auf.',
   create: 'Sicherung erstellen',
   creating: 'Sicherung wird erstellt',

@@ -9,10 +9,15 @@ export const points: Dictionary['points'] = {
   activeDays_one: '{{count}} aktiver Tag',
   activeDays_other: '{{count}} aktive Tage',
   activeDay: '{{date}}: aktiv',
-  history: 'Verlauf',
   emptyTitle: 'Noch keine Punkte',
   emptyBody: 'Lesen, Üben, Tagebuch schreiben: Alles zählt. Für den Anfang reichen zwei Minuten.',
   emptyAction: 'Eine Runde atmen',
+  records: {
+    entry: 'Eintrag im Tagebuch',
+    review: 'Rückblick',
+    exposureStep: 'Angstleiter ergänzt',
+    exposureAttempt: 'Angstleiter geübt',
+  },
   kinds: {
     read: 'Kapitel',
     practise: 'Übung',

@@ -32,12 +32,12 @@ export const settings: Dictionary['settings'] = {
     passcodeRequired:
       'Für die App-Sperre braucht dein Handy einen Sperrcode. Leg ihn in den Handy-Einstellungen fest.',
   },
-  backupHint: 'Sichern und wiederherstellen',
-  account: 'Konto für den Austausch',
+  backupHint: 'Etwa fürs neue Handy',
+  account: 'Austausch-Konto',
   accountHint: 'Anmelden, abmelden oder löschen',
   deleteData: {
     title: 'Lokale Daten löschen',
-    hint: 'Alles, was Leeward auf diesem Handy speichert',
+    hint: 'Alles auf diesem Handy',
     question: 'Alle lokalen Daten löschen?',
     message:
       'Tagebuch, Punkte, Fortschritt, Einstellungen und Downloads werden endgültig von diesem Handy entfernt, und du wirst abgemeldet. Dein Konto und deine Beiträge bleiben.',
@@ -51,7 +51,7 @@ export const settings: Dictionary['settings'] = {
     title: 'Datenschutz',
     hint: 'Was wo gespeichert wird',
     headline: 'Dein Tagebuch gehört nur dir',
-    summary: 'Keine Werbung. Kein Tracking.',
+    summary: 'Ohne Werbung und Tracking',
     topics: {
       device: {
         title: 'Auf deinem Handy',

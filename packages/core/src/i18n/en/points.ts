@@ -7,10 +7,15 @@ export const points = {
   activeDays_one: '{{count}} active day',
   activeDays_other: '{{count}} active days',
   activeDay: '{{date}}: active',
-  history: 'History',
   emptyTitle: 'No points yet',
   emptyBody: 'Reading, practising and keeping your diary all count. Two minutes are enough to begin.',
   emptyAction: 'Try a breathing round',
+  records: {
+    entry: 'Diary entry',
+    review: 'Episode review',
+    exposureStep: 'Ladder step added',
+    exposureAttempt: 'Ladder step practised',
+  },
   kinds: {
     read: 'Chapter',
     practise: 'Practice',

@@ -33,7 +33,7 @@ export const settings = {
   accountHint: 'Sign in, sign out or delete it',
   deleteData: {
     title: 'Delete local data',
-    hint: 'Everything Leeward keeps on this phone',
+    hint: 'Everything on this phone',
     question: 'Delete all local data?',
     message:
       'Your diary, points, progress, settings and downloads are removed from this phone for good, and you are signed out. Your community account and posts stay.',

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '../../../components/ActionBar';
+import { Button } from '../../../components/Button';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { StatusView } from '../../../components/StatusView';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+
+export function RestoreSuccess(): ReactNode {
+  const { t } = useTranslation(['backup', 'common']);
+  const navigation = useNavigation();
+  useAnnouncement(t('restoredTitle'));
+
+  return (
+    <>
+      <ScrollBody>
+        <StatusView icon={Check} title={t('restoredTitle')} message={t('restoredBody')} />
+      </ScrollBody>
+      <ActionBar>
+        <Button
+          label={t('common:done')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
+        />
+      </ActionBar>
+    </>
+  );
+}
