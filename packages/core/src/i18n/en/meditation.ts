@@ -12,7 +12,7 @@ export const meditation = {
   loadFailedBody: 'Check your connection and try again.',
   loadOfflineBody: 'You’re offline, so only downloaded meditations play.',
   offlineTitle: 'You’re offline',
-  offlineBody: 'Only downloaded meditations play right now.',
+  offlineBody: 'Only downloaded meditations play.',
   download: {
     start: 'Download: {{title}}',
     cancel: 'Cancel download: {{title}}',
