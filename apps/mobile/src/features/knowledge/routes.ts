@@ -1,3 +1,4 @@
 import { ChapterScreen } from './screens/ChapterScreen';
+import { ChapterSearchScreen } from './screens/ChapterSearchScreen';
 
-export const knowledgeRoutes = { Chapter: ChapterScreen };
+export const knowledgeRoutes = { Chapter: ChapterScreen, ChapterSearch: ChapterSearchScreen };
