@@ -1,8 +1,28 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { MissingContent } from '../../../components/MissingContent';
+import { useContentSnapshot } from '../../../content/useContent';
+import { PracticeSession } from '../components/PracticeSession';
+
+/** `isAcute` marks a session started from Help now, which shows the caution and no points. */
 type Props = StaticScreenProps<{ measureId: string; isAcute?: boolean }>;
 
-export function MeasurePracticeScreen(_: Props): ReactNode {
-  return null;
+export function MeasurePracticeScreen({ route: { params } }: Props): ReactNode {
+  const { t } = useTranslation('measures');
+  const { measures, locale } = useContentSnapshot();
+  const [sessionIndex, setSessionIndex] = useState(0);
+  const measure = measures.find(({ id }) => id === params.measureId);
+  if (!measure) return <MissingContent title={t('missingTitle')} message={t('missingBody')} />;
+
+  return (
+    <PracticeSession
+      key={sessionIndex}
+      measure={measure}
+      locale={locale}
+      isAcute={params.isAcute ?? false}
+      onRestart={() => setSessionIndex(sessionIndex + 1)}
+    />
+  );
 }
