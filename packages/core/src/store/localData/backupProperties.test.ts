@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import type { BackupData } from '../../domain/backup';
 import { DEFAULT_BREATHING_SETTINGS } from '../../domain/breathing';
@@ -15,6 +15,9 @@ import {
   type UserData,
 } from './testing/testDevice';
 import { buildEntry, buildEvent, buildInfluence, formatId } from './testing/testRecords';
+
+// Each property launches hundreds of stores, which can exceed the default timeout on a busy machine.
+vi.setConfig({ testTimeout: 60_000 });
 
 // Small pools make two phones collide on ids, labels and days.
 const indexArbitrary = fc.nat(5);
