@@ -4,6 +4,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_FONT_SCALE } from '../theme';
+
 import { Box } from './Box';
 import { Button } from './Button';
 import { FadeIn } from './FadeIn';
@@ -47,12 +49,34 @@ export function Toast({
       pointerEvents={action ? 'box-none' : 'none'}
     >
       <FadeIn riseDistance={-12} style={{ maxWidth: '100%' }}>
-        <Row gap="s" minHeight={48} padding="xs" paddingLeft="l" borderRadius="card" backgroundColor="toast">
-          <Icon icon={ICONS[kind]} color="onGradientMuted" size={18} />
-          <Text variant="bodyStrong" color="onPrimary" flexShrink={1} marginRight="m" marginVertical="xs">
-            {message}
-          </Text>
-          {action && <Button variant="translucent" size="small" label={action.label} onPress={runAction} />}
+        <Row
+          flexWrap="wrap"
+          gap="none"
+          minHeight={48}
+          padding="xs"
+          borderRadius="card"
+          backgroundColor="toast"
+        >
+          <Row gap="s" maxWidth="100%" minHeight={40} paddingHorizontal="m" paddingVertical="xs">
+            <Icon icon={ICONS[kind]} color="onGradientMuted" size={18} />
+            <Text
+              variant="bodyStrong"
+              color="onPrimary"
+              flexShrink={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.display}
+            >
+              {message}
+            </Text>
+          </Row>
+          {action && (
+            <Button
+              variant="translucent"
+              size="small"
+              flexGrow={1}
+              label={action.label}
+              onPress={runAction}
+            />
+          )}
         </Row>
       </FadeIn>
     </Box>

@@ -1,19 +1,16 @@
 import { listPersistentStores } from '@leeward/core';
 import { useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
-import Waves from 'lucide-react-native/icons/waves';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Box } from '../../../components/Box';
+import { AppTitleBar } from '../../../components/AppTitleBar';
 import { HelpBanner } from '../../../components/HelpBanner';
 import { HelpIconButton } from '../../../components/HelpIconButton';
-import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { StorageNotice } from '../../../components/StorageNotice';
-import { TitleBar } from '../../../components/TitleBar';
 import { useStores } from '../../../providers/contexts';
 import { FeatureTiles } from '../components/FeatureTiles';
 import { PointsCard } from '../components/PointsCard';
@@ -23,22 +20,17 @@ import { SafetyNote } from '../components/SafetyNote';
 const BANNER_HIDDEN_OFFSET = 120;
 
 export function HomeScreen({ dailyTask }: { dailyTask: ReactNode }): ReactNode {
-  const { t } = useTranslation(['home', 'common']);
+  const { t } = useTranslation('home');
   const navigation = useNavigation();
   const stores = useStores();
   const [isBannerHidden, setIsBannerHidden] = useState(false);
-  const logo = (
-    <Box marginRight="s">
-      <Icon icon={Waves} color="primaryText" size={28} />
-    </Box>
-  );
 
   return (
     <Screen>
-      <TitleBar title={t('common:appName')} leading={logo}>
+      <AppTitleBar>
         <IconButton icon={Settings} label={t('settings')} onPress={() => navigation.navigate('Settings')} />
         {isBannerHidden && <HelpIconButton />}
-      </TitleBar>
+      </AppTitleBar>
       <ScrollBody
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) => setIsBannerHidden(nativeEvent.contentOffset.y > BANNER_HIDDEN_OFFSET)}
