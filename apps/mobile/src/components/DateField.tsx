@@ -1,6 +1,7 @@
-import { formatDate, type IsoDate } from '@leeward/core';
+import { formatDate, type IsoDate, parseIsoDate } from '@leeward/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useFormatDay } from '../hooks/useFormatDay';
@@ -8,6 +9,7 @@ import { useLocale } from '../hooks/useSettings';
 import { useServices } from '../providers/contexts';
 import { TOUCH_TARGET, useIsDarkTheme, useThemeTokens } from '../theme';
 
+import { Button } from './Button';
 import { PressableBox } from './PressableBox';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
@@ -24,6 +26,7 @@ interface DateFieldProps {
 
 /** A row for a `ListCard` that opens the platform's date picker. */
 export function DateField({ onChange, ...pickerProps }: DateFieldProps): ReactNode {
+  const { t } = useTranslation();
   const { label, value } = pickerProps;
   const { presentation, Picker } = useServices().datePicker;
   const locale = useLocale();
@@ -38,7 +41,9 @@ export function DateField({ onChange, ...pickerProps }: DateFieldProps): ReactNo
   }
 
   function pickDate(date: IsoDate): void {
-    setIsOpen(false);
+    // The iOS calendar also reports each turn of its month and year wheels, which keep the day of the month.
+    const isSameDayOfMonth = parseIsoDate(date).getDate() === parseIsoDate(value).getDate();
+    if (presentation === 'dialog' || !isSameDayOfMonth) setIsOpen(false);
     onChange(date);
   }
 
@@ -70,6 +75,7 @@ export function DateField({ onChange, ...pickerProps }: DateFieldProps): ReactNo
       {isOpen && presentation === 'inline' && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
           {picker}
+          <Button label={t('done')} onPress={() => setIsOpen(false)} />
         </Sheet>
       )}
     </>

@@ -36,9 +36,6 @@ function SliderTrack({ fraction }: { fraction: number | null }): ReactNode {
   return (
     <Box pointerEvents="none" justifyContent="center" style={styles.trackArea}>
       <Box backgroundColor="controlTint" style={styles.track} />
-      <Box position="absolute" width={offset}>
-        <Box backgroundColor="primary" style={styles.track} />
-      </Box>
       <Row position="absolute" left={-2} right={-2} gap="none" justifyContent="space-between">
         {Array.from({ length: TICK_INTERVAL_COUNT + 1 }, (_, tickIndex) => (
           <Box
@@ -46,11 +43,14 @@ function SliderTrack({ fraction }: { fraction: number | null }): ReactNode {
             width={4}
             height={4}
             borderRadius="full"
-            backgroundColor="primary"
-            opacity={0.6}
+            backgroundColor="primaryText"
+            opacity={0.7}
           />
         ))}
       </Row>
+      <Box position="absolute" width={offset}>
+        <Box backgroundColor="primary" style={styles.track} />
+      </Box>
       <Box
         position="absolute"
         left={offset}

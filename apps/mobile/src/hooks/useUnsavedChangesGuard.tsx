@@ -23,7 +23,10 @@ export function useUnsavedChangesGuard(
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
-    if (isLeavingAllowedRef.current) return navigation.dispatch(action);
+    if (isLeavingAllowedRef.current) {
+      navigation.dispatch(action);
+      return;
+    }
     // An action that pops several screens would otherwise leave the question hidden beneath them.
     if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(route.name, route.params));
     Keyboard.dismiss();

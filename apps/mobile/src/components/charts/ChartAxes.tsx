@@ -15,8 +15,7 @@ export function ChartAxes({ layout: { plot, gridLineYs, labels } }: { layout: Ax
       {labels.map(({ text, x, y, anchor }) => (
         <Text
           key={`${x},${y}`}
-          x={x}
-          y={y}
+          transform={`translate(${x} ${y})`}
           textAnchor={anchor}
           fill={colors.textMuted}
           fontFamily={FONTS.regular}

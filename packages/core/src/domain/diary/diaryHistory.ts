@@ -47,7 +47,7 @@ export function findEntry(months: RecordsByMonth<DiaryEntry>, key: DiaryEntryKey
   return months[toIsoMonth(key.date)]?.find(({ id }) => id === key.id);
 }
 
-export function findFirstEntryDate(months: RecordsByMonth<DiaryEntry>): IsoDate | undefined {
+function findFirstEntryDate(months: RecordsByMonth<DiaryEntry>): IsoDate | undefined {
   return sortEntries(listPartitions(months).at(-1) ?? [])[0]?.date;
 }
 

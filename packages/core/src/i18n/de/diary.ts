@@ -4,7 +4,7 @@ export const diary: Dictionary['diary'] = {
   levelQuestion: 'Wie stark ist deine Angst?',
   pastLevelQuestion: 'Wie stark war deine Angst?',
   levelHint: 'Tippe auf die Skala',
-  levelRequired: 'Wähle zuerst einen Wert auf der Skala',
+  levelRequired: 'Wähle zuerst einen Wert',
   lowestLevel: '0 · ruhig',
   highestLevel: '10 · Panik',
   levels: {
@@ -60,7 +60,7 @@ export const diary: Dictionary['diary'] = {
     bannerTitle: 'Mit etwas Abstand',
     introduction: 'Lass aus, was du magst.',
     offerTitle: 'Auf die Attacke zurückblicken?',
-    offerBody: 'Das dauert keine Minute und hat Zeit, bis du so weit bist.',
+    offerBody: 'Es dauert keine Minute und geht auch später.',
     notNow: 'Jetzt nicht',
     shortAction: 'Rückblick',
     start: 'Rückblick beginnen',

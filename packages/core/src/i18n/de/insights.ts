@@ -12,7 +12,7 @@ export const insights: Dictionary['insights'] = {
   emptyPeriod: 'Keine Einträge in den letzten {{count}} Tagen.',
   associations: {
     title: 'Was deine Angst begleitet',
-    subtitle: 'Tage mit einem Einfluss im Vergleich zu Tagen ohne',
+    subtitle: 'Tage mit und ohne im Vergleich',
     dayCounts_one: '{{count}} Tag, {{dayCountWithout}} ohne',
     dayCounts_other: '{{count}} Tage, {{dayCountWithout}} ohne',
     notEnoughData: 'zu wenige Daten',

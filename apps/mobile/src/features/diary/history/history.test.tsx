@@ -83,6 +83,16 @@ test('one invalid month is reported and the other months are shown', async () =>
   expect(queryHistoryRows()).toHaveLength(2);
 });
 
+test('History shows a skeleton until the diary has loaded', async () => {
+  const services = createInMemoryServices();
+  jest.spyOn(services.storage, 'getAllKeys').mockReturnValue(new Promise(() => undefined));
+  await openDiary([januaryEntry], services);
+
+  await pressControl('History', 'tab');
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
 describe('when reads fail', () => {
   async function openUnreadableHistory() {
     const services = createInMemoryServices();

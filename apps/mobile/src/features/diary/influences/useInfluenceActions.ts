@@ -35,10 +35,16 @@ export function useInfluenceActions(onSuccess: (influenceId: string) => void): I
 
   const [requestDeletion] = useSaveAction(async (influence: Influence) => {
     const outcome = await deleteInfluence(stores, influence, { locale, now: new Date() });
-    if (outcome === 'refused') return setIsDeletionRefused(true);
+    if (outcome === 'refused') {
+      setIsDeletionRefused(true);
+      return;
+    }
 
     onSuccess(influence.id);
-    if (outcome === 'archived') return showToast({ kind: 'success', message: t('archivedInstead') });
+    if (outcome === 'archived') {
+      showToast({ kind: 'success', message: t('archivedInstead') });
+      return;
+    }
     const action = { label: t('common:undo'), onPress: () => undoDeletion(influence) };
     showToast({ kind: 'success', message: t('deleted'), action });
   });
