@@ -1,10 +1,14 @@
 import socket
+from contextlib import ExitStack
 
 import pytest
 from django.utils import timezone
+from websockets.sync.client import connect
 
+from accounts.services.sessions import create_session_token
 from tests.api import ContractClient, sign_in
-from tests.factories import UserFactory
+from tests.device import Device
+from tests.factories import RoomFactory, UserFactory
 from tests.server import run_server
 
 
@@ -54,3 +58,30 @@ def unresponsive_port():
     """A loopback port that accepts connections and never answers."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
         yield listener.getsockname()[1]
+
+
+@pytest.fixture
+def connect_device(server_client):
+    RoomFactory()
+    own_origin = str(server_client.base_url).rstrip("/")
+    with ExitStack() as sockets:
+
+        def connect_device(user=None, *, room_id="lounge", origin=own_origin):
+            url = f"{own_origin.replace('http', 'ws')}/rooms/{room_id}/socket"
+            websocket = sockets.enter_context(
+                connect(url, origin=origin, proxy=None, open_timeout=60)
+            )
+            token = create_session_token(user=user or UserFactory())
+            return Device(server_client, websocket, token)
+
+        yield connect_device
+
+
+@pytest.fixture
+def join_room(connect_device):
+    def join_room(user=None):
+        device = connect_device(user)
+        device.authenticate_socket()
+        return device
+
+    return join_room

@@ -10,21 +10,25 @@ import uvicorn
 from config.routing import create_application
 
 
+def create_http_client(port):
+    return httpx.Client(
+        base_url=f"http://127.0.0.1:{port}",
+        timeout=60,
+        limits=httpx.Limits(max_keepalive_connections=0),
+        trust_env=False,
+    )
+
+
 @contextmanager
 def run_server():
     """Serve the application from a thread, and yield an HTTP client for it."""
     server = uvicorn.Server(uvicorn.Config(create_application(), log_config=None))
     with socket.create_server(("127.0.0.1", 0)) as listener:
-        base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+        port = listener.getsockname()[1]
         thread = threading.Thread(target=server.run, args=[[listener]])
         thread.start()
         try:
-            with httpx.Client(
-                base_url=base_url,
-                timeout=60,
-                limits=httpx.Limits(max_keepalive_connections=0),
-                trust_env=False,
-            ) as client:
+            with create_http_client(port) as client:
                 yield client
         finally:
             server.should_exit = True

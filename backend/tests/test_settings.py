@@ -1,5 +1,4 @@
 import runpy
-import string
 
 import pytest
 from django.core.exceptions import ImproperlyConfigured
@@ -7,17 +6,7 @@ from django.core.management import call_command
 
 from config import celery_app
 from tests.commands import run_management_command
-
-PRODUCTION_ENVIRONMENT = {
-    "SECRET_KEY": string.ascii_letters,
-    "ALLOWED_HOSTS": "leeward.example.org",
-    "DATABASE_URL": "postgres:///unused",
-    "REDIS_URL": "redis://127.0.0.1",
-    "EMAIL_URL": "smtp://127.0.0.1",
-    "DEFAULT_FROM_EMAIL": "leeward@example.org",
-    "OPERATOR_NAME": "Test operator",
-    "OPERATOR_EMAIL": "operator@example.org",
-}
+from tests.deployment import PRODUCTION_ENVIRONMENT
 
 
 @pytest.fixture

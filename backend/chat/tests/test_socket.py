@@ -1,79 +1,10 @@
-import json
-from contextlib import ExitStack
-
 import pytest
-from websockets.exceptions import ConnectionClosed, InvalidStatus
-from websockets.sync.client import connect
+from websockets.exceptions import InvalidStatus
 
-from accounts.services.sessions import create_session_token
 from chat import consumers
 from config.settings.services import build_channel_layers
-from tests.api import build_bearer_header, build_target
-from tests.contract import validate_against_schema
+from tests.api import build_target
 from tests.factories import MessageFactory, RoomFactory, UserFactory
-
-RECEIVE_TIMEOUT_S = 10
-
-
-class Device:
-    """One signed-in app, with HTTP access and a room's socket."""
-
-    def __init__(self, http_client, socket, token):
-        self.http_client = http_client
-        self.socket = socket
-        self.token = token
-
-    def send_request(self, method, path, body=None):
-        headers = build_bearer_header(self.token)
-        return self.http_client.request(method, path, json=body, headers=headers).raise_for_status()
-
-    def send_message(self, room_id="lounge"):
-        return self.send_request("POST", "/messages", {"roomId": room_id, "body": "Hello"}).json()
-
-    def send_frame(self, **frame):
-        self.socket.send(json.dumps(frame))
-
-    def receive_frame(self):
-        frame = json.loads(self.socket.recv(RECEIVE_TIMEOUT_S))
-        validate_against_schema(frame, {"$ref": "#/components/schemas/SocketServerFrame"})
-        return frame
-
-    def receive_close_code(self):
-        with pytest.raises(ConnectionClosed) as closure:
-            self.socket.recv(RECEIVE_TIMEOUT_S)
-        return closure.value.rcvd.code
-
-    def authenticate_socket(self):
-        self.send_frame(type="authenticate", token=self.token)
-        return self.receive_frame()
-
-    def send_ping(self):
-        self.send_frame(type="ping")
-        return self.receive_frame()
-
-
-@pytest.fixture
-def connect_device(server_client):
-    RoomFactory()
-    own_origin = str(server_client.base_url).rstrip("/")
-    with ExitStack() as sockets:
-
-        def connect_device(user=None, *, room_id="lounge", origin=own_origin):
-            url = f"{own_origin.replace('http', 'ws')}/rooms/{room_id}/socket"
-            socket = sockets.enter_context(connect(url, origin=origin, proxy=None))
-            return Device(server_client, socket, create_session_token(user=user or UserFactory()))
-
-        yield connect_device
-
-
-@pytest.fixture
-def join_room(connect_device):
-    def join_room(user=None):
-        device = connect_device(user)
-        device.authenticate_socket()
-        return device
-
-    return join_room
 
 
 def test_authentication_reports_the_sequence_reached_while_disconnected(connect_device):
