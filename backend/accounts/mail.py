@@ -29,9 +29,19 @@ def send_code_mail(*, email: str, code: str, locale: str) -> None:
     body = BODY_BY_LOCALE[locale].format(code=code, minutes=CODE_LIFETIME // timedelta(minutes=1))
     try:
         send_mail(SUBJECT_BY_LOCALE[locale], body, from_email=None, recipient_list=[email])
-    except (smtplib.SMTPRecipientsRefused, ValueError) as error:
-        # Django raises ValueError for an address that it cannot encode in a header.
-        raise ValidationError({"email": "Mail cannot be sent to this address."}) from error
-    except OSError as error:
-        logger.error("The mail server at EMAIL_URL is unavailable: %r", error)
+    except (OSError, ValueError) as error:
+        if is_address_error(error):
+            raise ValidationError({"email": "Mail cannot be sent to this address."}) from error
+        # The text of an SMTP reply can contain the recipient's address.
+        cause = repr(error).replace(email, "<recipient>")
+        logger.error("The mail server at EMAIL_URL is unavailable: %s", cause)
         raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "The code could not be sent.") from error
+
+
+def is_address_error(error: Exception) -> bool:
+    if isinstance(error, smtplib.SMTPRecipientsRefused):
+        # A 4xx reply is a temporary failure of the mail server.
+        return all(reply_code >= 500 for reply_code, _ in error.recipients.values())
+    # Django raises ValueError for an address that it cannot encode in a header. A certificate
+    # error is both a ValueError and an OSError.
+    return not isinstance(error, OSError)

@@ -114,6 +114,16 @@ class SignInCode(models.Model):
         return self.email_hash
 
 
+class RetainedMute(models.Model):
+    """The mute of a deleted account. It applies to a new account with the same address."""
+
+    email_hash = models.CharField(primary_key=True, max_length=64)
+    muted_until = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return self.email_hash
+
+
 class Block(models.Model):
     blocker = models.ForeignKey(User, models.CASCADE, related_name="blocks", db_index=False)
     blocked = models.ForeignKey(User, models.CASCADE, related_name="received_blocks")

@@ -11,6 +11,9 @@ from common.serializers import CamelCaseSerializer, LocaleSerializer
 PASSWORD_MIN_LENGTH = 8
 PASSWORD_MAX_LENGTH = 128
 
+# Unicode classifies these as letters, marks or symbols, but they have no glyph.
+BLANK_CHARACTERS = frozenset("\u034f\u115f\u1160\u17b4\u17b5\u2800")
+
 
 class NormalizedEmailField(serializers.EmailField):
     def to_internal_value(self, data: str) -> str:
@@ -35,7 +38,8 @@ class DisplayNameField(SingleLineTextField):
     def to_internal_value(self, data: object) -> str:
         # Without NFKC, full-width or bold letters could copy a name that is taken.
         name = unicodedata.normalize("NFKC", super().to_internal_value(data))
-        if not name.isprintable() or not any(character.isalnum() for character in name):
+        is_visible = name.isprintable() and BLANK_CHARACTERS.isdisjoint(name)
+        if not is_visible or not any(character.isalnum() for character in name):
             self.fail("invalid")
         return name
 

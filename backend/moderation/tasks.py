@@ -1,7 +1,7 @@
 from celery import shared_task
 from django.utils import timezone
 
-from accounts.models import User
+from accounts.models import RetainedMute, User
 from forum.models import Thread
 from moderation.queries import select_thread_ids_at_threshold
 from moderation.services.actions import auto_hide_thread
@@ -25,4 +25,6 @@ def hide_missed_threads() -> None:
 
 @shared_task
 def clear_expired_mutes() -> None:
-    User.objects.filter(muted_until__lte=timezone.now()).update(muted_until=None)
+    now = timezone.now()
+    User.objects.filter(muted_until__lte=now).update(muted_until=None)
+    RetainedMute.objects.filter(muted_until__lte=now).delete()

@@ -14,6 +14,9 @@ from common.errors import ApiError, ErrorCode
 def block_user(*, blocker: User, blocked_id: UUID) -> None:
     if blocked_id == blocker.id:
         raise ApiError(ErrorCode.FORBIDDEN, "Users cannot block themselves.")
+    # Both rows are locked against account deletion, in id order to avoid a deadlock.
+    users = User.objects.filter(id__in=[blocker.id, blocked_id]).order_by("id")
+    list(users.select_for_update(no_key=True))
     blocker = lock_user(blocker)
     _, is_created = blocker.blocks.get_or_create(blocked=get_object_or_404(User, id=blocked_id))
     if is_created:

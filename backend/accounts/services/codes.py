@@ -2,7 +2,6 @@
 
 import string
 
-from django.contrib.auth.hashers import make_password
 from django.db import transaction
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare, get_random_string
@@ -10,6 +9,7 @@ from django.utils.crypto import constant_time_compare, get_random_string
 from accounts import limits
 from accounts.mail import send_code_mail
 from accounts.models import SignInCode, User
+from accounts.services.profiles import get_or_create_account
 from common.database import release_connection
 from common.errors import ApiError, ErrorCode
 from common.hashing import compute_keyed_hash
@@ -49,7 +49,7 @@ def authenticate_with_code(*, email: str, code: str, client_address: str) -> Use
     limits.SIGN_IN_ATTEMPTS_PER_CLIENT.consume(client_address)
     if not redeem_code(email=email, code=code):
         raise ApiError(ErrorCode.INVALID_CODE, "The code is wrong, expired or already used.")
-    user, _ = User.objects.get_or_create(email=email, defaults={"password": make_password(None)})
+    user = get_or_create_account(email=email)
     if not user.is_active:
         raise ApiError(ErrorCode.FORBIDDEN, "The account is deactivated.")
     return user

@@ -1,10 +1,25 @@
+from django.contrib.auth.hashers import make_password
 from django.db import IntegrityError, transaction
 from django.utils import timezone
 from rest_framework.exceptions import AuthenticationFailed, ValidationError
 
-from accounts.models import User
+from accounts.models import RetainedMute, User
 from accounts.services.sessions import notify_account_change
 from common.errors import ApiError, ErrorCode
+from common.hashing import compute_keyed_hash
+
+
+@transaction.atomic
+def get_or_create_account(*, email: str) -> User:
+    user, is_created = User.objects.get_or_create(
+        email=email, defaults={"password": make_password(None)}
+    )
+    retained_mutes = RetainedMute.objects.filter(email_hash=hash_muted_email(email))
+    if is_created and (retained_mute := retained_mutes.first()):
+        user.muted_until = retained_mute.muted_until
+        user.save(update_fields=["muted_until"])
+        retained_mute.delete()
+    return user
 
 
 def lock_user(user: User) -> User:
@@ -42,5 +57,14 @@ def update_profile(*, user: User, display_name: str, accept_guidelines: bool = F
 @transaction.atomic
 def delete_account(*, user: User) -> None:
     """Delete the user with their sessions and blocks. `posts.receivers` erases their posts."""
-    lock_user(user).delete()
+    user = lock_user(user)
+    if muted_until := user.active_mute_end:
+        RetainedMute.objects.update_or_create(
+            email_hash=hash_muted_email(user.email), defaults={"muted_until": muted_until}
+        )
     notify_account_change(user_id=user.id)
+    user.delete()
+
+
+def hash_muted_email(email: str) -> str:
+    return compute_keyed_hash("muted address", email)

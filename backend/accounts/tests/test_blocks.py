@@ -1,6 +1,10 @@
+import operator
 import uuid
+from functools import partial
 
-from tests.api import get_error, sign_in
+import pytest
+
+from tests.api import get_error, send_in_parallel, sign_in
 from tests.factories import UserFactory
 
 
@@ -37,3 +41,16 @@ def test_user_cannot_block_themselves(member, member_client):
 
 def test_blocking_an_unknown_user_is_not_found(member_client):
     assert get_error(member_client.put(f"/blocks/{uuid.uuid4()}")) == (404, "not_found")
+
+
+@pytest.mark.django_db(transaction=True)
+def test_blocks_parallel_to_the_deletion_of_their_target_succeed_or_are_not_found():
+    target = UserFactory()
+    requests = [
+        partial(sign_in(blocker).put, f"/blocks/{target.id}")
+        for blocker in UserFactory.create_batch(8)
+    ]
+
+    responses = send_in_parallel(operator.call, [*requests, partial(sign_in(target).delete, "/me")])
+
+    assert {response.status_code for response in responses} <= {204, 404}

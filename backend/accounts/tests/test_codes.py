@@ -1,14 +1,12 @@
-import re
 from collections import Counter
 from datetime import timedelta
 
 import pytest
-from aiosmtpd.controller import Controller
-from aiosmtpd.handlers import Mailbox
 from django.core import mail
 
 from accounts.models import Session, SignInCode, User
 from accounts.tasks import delete_expired_credentials
+from accounts.tests.helpers import EMAIL, obtain_code, request_code, verify_code
 from tests.api import (
     ContractClient,
     build_bearer_header,
@@ -21,30 +19,9 @@ from tests.factories import UserFactory
 
 pytestmark = pytest.mark.django_db
 
-EMAIL = "robin@example.org"
-
-
-def request_code(email=EMAIL, **fields):
-    return ContractClient().post("/auth/code", {"email": email, **fields})
-
-
-def obtain_code(email=EMAIL):
-    assert request_code(email).status_code == 204
-    return re.search(r"\b\d{6}\b", mail.outbox[-1].body)[0]
-
-
-def verify_code(code, email=EMAIL):
-    return ContractClient().post("/auth/verify", {"email": email, "code": code})
-
 
 def derive_wrong_code(code):
     return f"{(int(code) + 1) % 1_000_000:06}"
-
-
-def use_smtp_port(settings, port):
-    settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
-    settings.EMAIL_HOST = "127.0.0.1"
-    settings.EMAIL_PORT = port
 
 
 def test_first_sign_in_creates_an_account_without_a_profile():
@@ -199,41 +176,6 @@ def test_client_limit_ignores_a_varying_forwarded_header(visitor_client):
     ]
 
     assert statuses == [204] * 60 + [429]
-
-
-def test_code_is_delivered_by_smtp(settings, tmp_path, unused_tcp_port):
-    handler = Mailbox(tmp_path / "mailbox")
-    controller = Controller(handler, hostname="127.0.0.1", port=unused_tcp_port)
-    use_smtp_port(settings, unused_tcp_port)
-    controller.start()
-    try:
-        request_code()
-    finally:
-        controller.stop()
-
-    assert [message["To"] for message in handler.mailbox] == [EMAIL]
-
-
-def test_silent_mail_server_gives_a_clear_error(settings, unresponsive_port):
-    use_smtp_port(settings, unresponsive_port)
-
-    assert get_error(request_code()) == (503, "mail_unavailable")
-
-
-def test_mail_failures_do_not_count_against_the_limit(settings, unresponsive_port):
-    use_smtp_port(settings, unresponsive_port)
-    settings.EMAIL_TIMEOUT = 0.01
-
-    assert {request_code().status_code for _ in range(6)} == {503}
-
-
-def test_mail_failure_keeps_the_earlier_code_valid(settings, unresponsive_port):
-    code = obtain_code()
-    use_smtp_port(settings, unresponsive_port)
-    settings.EMAIL_TIMEOUT = 0.01
-    request_code()
-
-    assert verify_code(code).status_code == 200
 
 
 def test_periodic_task_deletes_only_expired_credentials(member, clock):

@@ -58,6 +58,8 @@ def test_parallel_claims_of_a_name_succeed_once():
         ("R" * 25, "max_length"),
         ("   ", "blank"),
         ("...", "invalid"),
+        ("\N{HANGUL FILLER}" * 2, "invalid"),
+        ("Robin\N{BRAILLE PATTERN BLANK}", "invalid"),
         ("Ro\N{ZERO WIDTH SPACE}bin", "invalid"),
         ("\N{RIGHT-TO-LEFT OVERRIDE}niboR", "invalid"),
     ],

@@ -16,7 +16,7 @@
 <h2>Was wir ohne Konto sehen</h2>
 <p>Wenn die App Inhalte oder Audio lädt, erreicht deine IP-Adresse unseren Server und kann in dessen Protokollen stehen. Zum Schutz vor Missbrauch behalten wir deine IP- und E-Mail-Adresse nach einem Anmeldeversuch etwa einen Tag lang in unkenntlicher Form. Rückmeldungen zu einem Kapitel speichern wir ohne Namen und Konto.</p>
 <h2>Wie lange wir Daten behalten</h2>
-<p>Bis du sie löschst. Löschst du einen Beitrag, ist sein Text weg. Löschst du dein Konto, entfernen wir deine Angaben und den Text all deiner Beiträge. In Sicherungskopien können die Daten bleiben, bis diese ersetzt werden.</p>
+<p>Bis du sie löschst. Löschst du einen Beitrag, ist sein Text weg. Löschst du dein Konto, entfernen wir deine Angaben und den Text all deiner Beiträge. Bist du dann gerade stummgeschaltet, behalten wir deine E-Mail-Adresse in unkenntlicher Form, bis die Stummschaltung endet. In Sicherungskopien können die Daten bleiben, bis diese ersetzt werden.</p>
 <h2>Deine Rechte</h2>
 <p>Schreib uns, wenn du eine Kopie deiner Daten möchtest, sie berichtigen oder löschen lassen oder ihrer Nutzung widersprechen willst. Du kannst dich auch bei deiner Datenschutzbehörde beschweren.</p>
 {% endblock %}

@@ -9,5 +9,5 @@
 <h2>What is erased</h2>
 <p>Your e-mail address, display name, password, list of blocked people, and the text of all your threads, replies and messages. You are signed out on every device. Backups may hold a copy until they are replaced.</p>
 <h2>What remains</h2>
-<p>Other people's replies remain, and your posts show as “removed”. Reports and moderators' decisions remain without any link to you. Your diary is only on your phone; Delete local data in Settings erases it.</p>
+<p>Other people's replies remain, and your posts show as “removed”. Reports and moderators' decisions remain without any link to you. If you are muted, we keep a scrambled form of your e-mail address until the mute ends. Your diary is only on your phone; Delete local data in Settings erases it.</p>
 {% endblock %}

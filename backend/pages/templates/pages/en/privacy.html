@@ -16,7 +16,7 @@
 <h2>What we see without an account</h2>
 <p>When the app fetches content or audio, your IP address reaches our server and may appear in its logs. To limit abuse, we keep a scrambled form of your IP and e-mail address for about a day after a sign-in attempt. Feedback on a chapter is stored without your name or account.</p>
 <h2>How long we keep it</h2>
-<p>Until you delete it. Deleting a post erases its text. Deleting your account erases your details and the text of all your posts. Backups may hold a copy until they are replaced.</p>
+<p>Until you delete it. Deleting a post erases its text. Deleting your account erases your details and the text of all your posts. If you are muted at the time, we keep a scrambled form of your e-mail address until the mute ends. Backups may hold a copy until they are replaced.</p>
 <h2>Your rights</h2>
 <p>Write to us for a copy of your data, to have it corrected or erased, or to object to its use. You can also complain to your data protection authority.</p>
 {% endblock %}
