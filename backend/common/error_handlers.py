@@ -8,7 +8,6 @@ from django.db import InterfaceError, OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework import exceptions
 
-from common.database import discard_broken_connections
 from common.errors import STATUS_BY_CODE, ApiError, ErrorCode, FieldError
 from common.serializers import ApiErrorSerializer
 
@@ -56,7 +55,6 @@ def convert_exception(exception: Exception) -> ApiError | None:
         return ApiError(ErrorCode.NOT_AUTHENTICATED, "The token is invalid, expired or revoked.")
     if isinstance(exception, OperationalError | InterfaceError):
         logger.error("The database at DATABASE_URL is unavailable: %s", exception)
-        discard_broken_connections()
         return ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable.")
     for exception_type, code in CODE_BY_EXCEPTION_TYPE.items():
         if isinstance(exception, exception_type):

@@ -1,3 +1,5 @@
+import asyncio
+import logging
 from collections.abc import Callable
 from http import HTTPStatus
 
@@ -7,7 +9,9 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.responses import JSONResponse
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from common.errors import ErrorCode
+from common.errors import STATUS_BY_CODE, ErrorCode
+
+logger = logging.getLogger(__name__)
 
 RequestHandler = Callable[[HttpRequest], HttpResponseBase]
 
@@ -57,10 +61,43 @@ def limit_body_size(application: ASGIApp, max_bytes: int) -> ASGIApp:
         limited_application = RequestBodyLimitMiddleware(application, max_bytes)
         await limited_application(scope, receive, send_unless_refused)
         if is_refused:
-            body = {
-                "code": ErrorCode.BODY_TOO_LARGE,
-                "message": f"The request body exceeds {max_bytes} bytes.",
-            }
-            await JSONResponse(body, HTTPStatus.REQUEST_ENTITY_TOO_LARGE)(scope, receive, send)
+            message = f"The request body exceeds {max_bytes} bytes."
+            await build_error_response(ErrorCode.BODY_TOO_LARGE, message)(scope, receive, send)
 
     return handle_request
+
+
+def limit_response_time(application: ASGIApp, timeout_s: float) -> ASGIApp:
+    """ASGI middleware that answers 503 if no response has started after `timeout_s`.
+
+    psycopg has no read timeout, and the SMTP timeout applies to each command. The view's thread
+    cannot be interrupted, so it runs to its end and its response is discarded.
+    """
+
+    async def handle_request(scope: Scope, receive: Receive, send: Send) -> None:
+        is_timed_out = False
+
+        async def send_error_after_timeout() -> None:
+            nonlocal is_timed_out
+            await asyncio.sleep(timeout_s)
+            is_timed_out = True
+            logger.error("%s %r timed out after %s s.", scope["method"], scope["path"], timeout_s)
+            message = f"The request timed out after {timeout_s} s."
+            await build_error_response(ErrorCode.SERVICE_UNAVAILABLE, message)(scope, receive, send)
+
+        async def send_unless_timed_out(message: Message) -> None:
+            if not is_timed_out:
+                timeout_task.cancel()
+                await send(message)
+
+        timeout_task = asyncio.create_task(send_error_after_timeout())
+        try:
+            await application(scope, receive, send_unless_timed_out)
+        finally:
+            timeout_task.cancel()
+
+    return handle_request
+
+
+def build_error_response(code: ErrorCode, message: str) -> JSONResponse:
+    return JSONResponse({"code": code, "message": message}, STATUS_BY_CODE[code])

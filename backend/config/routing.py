@@ -16,7 +16,7 @@ from starlette.staticfiles import StaticFiles
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from chat.consumers import RoomConsumer
-from common.middleware import RequestHandler, ignore_charset, limit_body_size
+from common.middleware import RequestHandler, ignore_charset, limit_body_size, limit_response_time
 
 
 def create_application() -> ASGIApp:
@@ -54,6 +54,7 @@ def create_http_application() -> ASGIApp:
     django_application = cast(ASGIApp, get_asgi_application())
     admin_site = limit_body_size(django_application, settings.ADMIN_MAX_BODY_BYTES)
     api = limit_body_size(ignore_charset(django_application), settings.API_MAX_BODY_BYTES)
+    api = limit_response_time(api, settings.API_TIMEOUT_S)
 
     async def route_request(scope: Scope, receive: Receive, send: Send) -> None:
         application = admin_site if scope["path"].startswith("/admin/") else api

@@ -1,9 +1,10 @@
 import pytest
-from django.db import OperationalError, connection
+from django.db import OperationalError, connection, transaction
 
 from config.settings.services import build_channel_layers
-from tests.api import get_error, get_item_ids
+from tests.api import get_error, get_item_ids, send_in_parallel
 from tests.commands import run_management_command
+from tests.server import run_server
 
 PUBLISH_TASK_SCRIPT = """
 from moderation.tasks import hide_reported_thread
@@ -22,6 +23,28 @@ def fail_queries_with(error):
 def test_database_outage_answers_503(member_client, path):
     with fail_queries_with(OperationalError("connection refused")):
         assert get_error(member_client.get(path)) == (503, "service_unavailable")
+
+
+def test_first_request_after_a_database_restart_succeeds(server_client):
+    send_in_parallel(server_client.get, ["/health"] * 20)
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT pg_terminate_backend(pid, 60000) FROM pg_stat_activity "
+            "WHERE datname = current_database() AND usename = user AND pid <> pg_backend_pid()"
+        )
+
+    assert server_client.get("/health").status_code == 200
+
+
+@pytest.mark.django_db(transaction=True)
+def test_blocked_request_answers_503_after_the_timeout(settings, tmp_path):
+    settings.API_TIMEOUT_S = 0.05
+    settings.MEDIA_ROOT = tmp_path
+
+    with run_server() as client, transaction.atomic(), connection.cursor() as cursor:
+        cursor.execute("LOCK TABLE chat_room")
+
+        assert get_error(client.get("/rooms")) == (503, "service_unavailable")
 
 
 @pytest.mark.django_db

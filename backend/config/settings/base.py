@@ -81,6 +81,8 @@ STATIC_URL = "/static/"
 MEDIA_URL = "/media/"
 MEDIA_ROOT = Path(env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media")))
 
+# The app's own timeout is 10 s.
+API_TIMEOUT_S = 9
 API_MAX_BODY_BYTES = 128 * 1024
 ADMIN_MAX_BODY_BYTES = 60 * 1024 * 1024
 CORS_ORIGIN_PATTERN: str | None = None

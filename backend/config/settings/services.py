@@ -1,6 +1,6 @@
 """Builders that turn a service URL into its Django setting.
 
-The timeouts keep a request that meets a dead service inside the app's 10 s deadline.
+The timeouts end a request to an unavailable service before the app's 10 s timeout.
 """
 
 from typing import Any
@@ -13,9 +13,13 @@ REDIS_TIMEOUTS = {"socket_timeout": 1, "socket_connect_timeout": 1}
 
 def build_databases(database_url: str) -> dict[str, Any]:
     database = environ.Env.db_url_config(database_url)
+    database["ENGINE"] = "common.postgresql"
     database["OPTIONS"] = {
         "connect_timeout": 3,
+        # These close a connection whose packets are dropped, even while it awaits a reply.
         "tcp_user_timeout": 5000,
+        "keepalives_idle": 5,
+        "keepalives_interval": 1,
         "pool": {
             "min_size": 2,
             "max_size": environ.Env().int("DATABASE_POOL_SIZE", default=10),
