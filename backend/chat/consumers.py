@@ -3,14 +3,17 @@
 import asyncio
 import json
 import logging
+from contextlib import ExitStack, suppress
 from dataclasses import dataclass
 from enum import IntEnum
 from typing import TYPE_CHECKING, Any
 from uuid import UUID
 
 from asgiref.typing import ASGIReceiveCallable, ASGISendCallable
+from channels.consumer import get_handler_name
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
+from django.conf import settings
 from django.db import OperationalError
 from redis import RedisError
 from rest_framework.exceptions import AuthenticationFailed
@@ -18,7 +21,7 @@ from rest_framework.exceptions import AuthenticationFailed
 from accounts.authentication import authenticate_token
 from accounts.services.sessions import build_account_group_name
 from chat.models import Room
-from chat.services import build_room_group_name
+from chat.relay import ChangeQueue, get_room_relay
 
 if TYPE_CHECKING:
     from channels.consumer import _ChannelScope
@@ -27,6 +30,7 @@ logger = logging.getLogger(__name__)
 
 AUTHENTICATION_TIMEOUT_S = 10
 IDLE_TIMEOUT_S = 75
+MAX_QUEUED_CHANGES = 1000
 
 
 class CloseCode(IntEnum):
@@ -45,8 +49,13 @@ class Subscription:
     room_sequence: int
 
 
+async def load_subscription(token: str, room_id: str) -> Subscription:
+    async with asyncio.timeout(settings.API_TIMEOUT_S):
+        return await query_subscription(token, room_id)
+
+
 @database_sync_to_async
-def load_subscription(token: str, room_id: str) -> Subscription:
+def query_subscription(token: str, room_id: str) -> Subscription:
     user, _ = authenticate_token(token)
     return Subscription(
         token=token,
@@ -64,9 +73,14 @@ def parse_frame(text: str | None) -> object:
 
 
 class RoomConsumer(AsyncWebsocketConsumer):
-    subscription: Subscription | None = None
-    timeout_task: asyncio.Task[None] | None = None
-    is_closing = False
+    def __init__(self) -> None:
+        super().__init__()
+        self.subscription: Subscription | None = None
+        # Delays forwarding while an event handler rechecks the token and reloads the blocks.
+        self.subscription_lock = asyncio.Lock()
+        self.exit_stack = ExitStack()
+        self.timeout_task: asyncio.Task[None] | None = None
+        self.is_closing = False
 
     @property
     def room_id(self) -> str:
@@ -84,24 +98,23 @@ class RoomConsumer(AsyncWebsocketConsumer):
             await self.close_with_code(CloseCode.SERVICE_UNAVAILABLE)
         finally:
             self.cancel_timeout()
+            self.exit_stack.close()
 
     async def dispatch(self, message: dict[str, Any]) -> None:
         if message["type"] == "websocket.disconnect":
             self.is_closing = True
         elif self.is_closing:
             return
-        if message["type"] == "room.changed":
-            # The base method closes database connections in a thread before every event. That
-            # dominates the delivery time in a large room, and forwarding needs no database.
-            await self.forward_change(message)
-            return
         try:
-            await super().dispatch(message)
+            # The base method first waits for the thread that runs all sockets' queries, which an
+            # unresponsive database blocks.
+            async with self.subscription_lock:
+                await getattr(self, get_handler_name(message))(message)
         except AuthenticationFailed:
             await self.close_with_code(CloseCode.NOT_AUTHENTICATED)
         except Room.DoesNotExist:
             await self.close_with_code(CloseCode.ROOM_NOT_FOUND)
-        except OperationalError:
+        except (OperationalError, TimeoutError):
             await self.close_with_code(CloseCode.SERVICE_UNAVAILABLE)
 
     async def connect(self) -> None:
@@ -123,26 +136,37 @@ class RoomConsumer(AsyncWebsocketConsumer):
         if self.subscription is not None:
             self.subscription = await load_subscription(self.subscription.token, self.room_id)
 
-    async def forward_change(self, event: dict[str, Any]) -> None:
-        if self.subscription is None:
-            return
-        if event["author_id"] in self.subscription.blocked_ids:
-            # The empty change keeps the client's sequence free of gaps.
-            await self.send_frame(
-                {"type": "change", "sequence": event["sequence"], "message": None}
-            )
-        else:
-            await self.send(event["frame"])
-
     async def join_groups(self, token: str) -> None:
         subscription = await load_subscription(token, self.room_id)
+        account_group_name = build_account_group_name(subscription.user_id)
         # The base class leaves `groups` on disconnect.
-        self.groups = [
-            build_account_group_name(subscription.user_id),
-            build_room_group_name(self.room_id),
-        ]
-        for group in self.groups:
-            await self.channel_layer.group_add(group, self.channel_name)
+        self.groups = [account_group_name]
+        await self.channel_layer.group_add(account_group_name, self.channel_name)
+
+        queue = ChangeQueue(MAX_QUEUED_CHANGES)
+        relay = get_room_relay(self.channel_layer, self.room_id)
+        await relay.add_queue(queue)
+        self.exit_stack.callback(relay.remove_queue, queue)
+        self.exit_stack.callback(asyncio.create_task(self.forward_changes(queue)).cancel)
+
+    async def forward_changes(self, queue: ChangeQueue) -> None:
+        # An ASGI server raises OSError once the client has disconnected.
+        with suppress(OSError):
+            while True:
+                change = await queue.get()
+                async with self.subscription_lock:
+                    await self.forward_change(change)
+
+    async def forward_change(self, change: dict[str, Any]) -> None:
+        if self.subscription is None or self.is_closing:
+            return
+        if change["author_id"] in self.subscription.blocked_ids:
+            # The empty change keeps the client's sequence free of gaps.
+            await self.send_frame(
+                {"type": "change", "sequence": change["sequence"], "message": None}
+            )
+        else:
+            await self.send(change["frame"])
 
     async def send_sync_frame(self, token: str) -> None:
         """Reload from the database, which repairs any broadcast that this socket missed."""
