@@ -1,0 +1,1 @@
+"""Outages of each service under real processes. Run with `pytest -m faults`."""
