@@ -79,6 +79,10 @@ test('ladder attempt', async ({ page, openApp, tapControl, t, capture }) => {
   await tapControl(t('close'));
   await getButton(page, t('exposureHierarchy:situations.queue')).tap();
   await capture('ladder-step');
+  await getButton(page, t('exposureHierarchy:step.deleteAttempt', { number: 3 })).evaluate((element) =>
+    element.scrollIntoView({ block: 'center' }),
+  );
+  await capture('ladder-attempts');
   await tapControl(t('exposureHierarchy:step.plan'));
   await tapSlider(page.getByRole('slider'), 0.4);
   await capture('ladder-plan');
@@ -126,4 +130,15 @@ test('sensation practice', async ({ page, openApp, tapControl, t, appLocale, cap
   for (const slider of await page.getByRole('slider').all()) await tapSlider(slider, 0.4);
   await tapControl(t('save'));
   await capture('sensations-summary');
+});
+
+test.describe('a narrow phone with large text', () => {
+  test.use({ viewport: { width: 320, height: 568 }, fontScale: 2 });
+
+  test('practice sections', async ({ openApp, tapControl, t, capture }) => {
+    await openApp();
+    await tapControl(t('tabs.practice'), 'tab');
+    await tapControl(t('program:section'), 'tab');
+    await capture('program-section-narrow');
+  });
 });

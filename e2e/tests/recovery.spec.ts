@@ -24,7 +24,7 @@ async function logDay(page: Page) {
 async function logAndReviewAttack(page: Page) {
   await page.getByRole('switch', { name: 'I had a panic attack' }).tap();
   await logDay(page);
-  await getButton(page, 'Review').tap();
+  await getButton(page, 'Review this attack').tap();
   await page.getByRole('checkbox', { name: 'Racing heart' }).tap();
   for (const name of ['In a shop', 'Fainting', 'No, it didn’t'])
     await page.getByRole('radio', { name }).tap();

@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import {
   MAX_INFLUENCE_LABEL_LENGTH,
   MAX_SITUATION_LENGTH,
@@ -7,6 +9,7 @@ import {
 import { buildInfluence } from '@leeward/core/src/store/localData/testing/testRecords';
 import { buildStep } from '@leeward/core/src/testing/recoveryRecords';
 
+import { ROOT_DIRECTORY } from '../../scripts/support/backend';
 import { test as diaryTest, TODAY } from '../support/diary';
 import { expect } from '../support/fixtures';
 import {
@@ -22,7 +25,7 @@ type PrintSummary = (
 ) => Promise<{ pageCount: number; text: string }>;
 
 const test = diaryTest.extend<{ printSummary: PrintSummary }>({
-  printSummary: ({ page, context, openApp, tapControl, t }, use, testInfo) =>
+  printSummary: ({ page, context, openApp, tapControl, appLocale, t }, use, testInfo) =>
     use(async (storage, options) => {
       await page.clock.setSystemTime(`${TODAY}T12:00:00Z`);
       await openApp({ storage });
@@ -38,7 +41,7 @@ const test = diaryTest.extend<{ printSummary: PrintSummary }>({
       const documentPage = await context.newPage();
       await documentPage.setContent(html);
       const pdf = await documentPage.pdf({
-        path: testInfo.outputPath('summary.pdf'),
+        path: path.join(ROOT_DIRECTORY, 'screenshots', `summary-${appLocale}`, `${testInfo.title}.pdf`),
         preferCSSPageSize: true,
       });
       const pageObjects = pdf.toString('latin1').match(/\/Type \/Page\b/g) ?? [];

@@ -2,7 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
-import { MAX_FONT_SCALE, type Tone, TONES } from '../theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
+import { type Tone, TONES } from '../theme';
 
 import { Box } from './Box';
 import { PressableCard } from './Card';
@@ -23,6 +24,7 @@ interface LinkCardProps {
 
 /** Introduces a part of the app and opens it. */
 export function LinkCard({ icon, tone, title, description, status, onPress }: LinkCardProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <PressableCard
       aria-label={status ? `${title}, ${status}` : title}
@@ -31,17 +33,11 @@ export function LinkCard({ icon, tone, title, description, status, onPress }: Li
       gap="s"
     >
       <Row>
-        <IconBadge icon={icon} tone={tone} />
+        {!hasLargeText && <IconBadge icon={icon} tone={tone} />}
         <Box flex={1}>
-          <Text variant="cardTitle" maxFontSizeMultiplier={MAX_FONT_SCALE.display}>
-            {title}
-          </Text>
+          <Text variant="cardTitle">{title}</Text>
           {status !== undefined && (
-            <Text
-              variant="overline"
-              color={TONES[tone].foreground}
-              maxFontSizeMultiplier={MAX_FONT_SCALE.display}
-            >
+            <Text variant="overline" color={TONES[tone].foreground}>
               {status}
             </Text>
           )}

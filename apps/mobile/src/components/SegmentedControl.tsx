@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
 
+import { useIsCompact } from '../hooks/useIsCompact';
 import { MAX_FONT_SCALE } from '../theme';
 
 import { Card } from './Card';
 import { PressableBox } from './PressableBox';
 import { Text } from './Text';
+
+/** With more options, the padding shrinks so that the labels fit on one line. */
+const MAX_REGULAR_OPTION_COUNT = 3;
 
 export interface Option<Value> {
   value: Value;
@@ -22,6 +26,9 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  const isCompact = useIsCompact();
+  const isDense = options.length > MAX_REGULAR_OPTION_COUNT;
+
   return (
     <Card role="tablist" flexDirection="row" padding="xxs" borderRadius="button">
       {options.map((option) => {
@@ -36,12 +43,12 @@ export function SegmentedControl<Value extends string | number>({
             flexGrow={1}
             flexShrink={1}
             justifyContent="center"
-            paddingHorizontal="s"
+            paddingHorizontal={isDense ? 'xxs' : 's'}
             borderRadius="input"
             backgroundColor={isSelected ? 'primary' : 'transparent'}
           >
             <Text
-              variant="bodyStrong"
+              variant={isDense && isCompact ? 'tab' : 'bodyStrong'}
               color={isSelected ? 'onPrimary' : 'textMuted'}
               textAlign="center"
               maxFontSizeMultiplier={MAX_FONT_SCALE.compact}

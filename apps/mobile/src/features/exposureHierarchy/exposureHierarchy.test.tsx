@@ -96,3 +96,12 @@ test('asks before discarding a typed prediction', async () => {
   await pressControl('Back');
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
+
+test('a deleted attempt can be brought back with Undo', async () => {
+  await openHierarchy({ exposureSteps: STEPS, 'exposureAttempts/2027-01': [buildAttempt(1)] });
+  await pressControl(/^Shop,/);
+  await pressControl('Delete attempt 1');
+  expect(screen.queryByText('I will collapse')).not.toBeOnTheScreen();
+  await pressControl('Undo');
+  expect(screen.getByText('I will collapse')).toBeOnTheScreen();
+});

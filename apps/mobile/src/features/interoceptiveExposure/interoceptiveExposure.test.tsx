@@ -2,7 +2,14 @@ import { CLEARED_SCREENING } from '@leeward/core/src/testing/recoveryRecords';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { openRecoveryTool } from '../../testing/openRecoveryTool';
-import { advanceTime, getStoredValue, pressControl, renderApp, settleAfter } from '../../testing/renderApp';
+import {
+  advanceTime,
+  getStoredValue,
+  pressControl,
+  renderApp,
+  settleAfter,
+  TODAY,
+} from '../../testing/renderApp';
 import { setSliderValue } from '../../testing/setSliderValue';
 
 async function openPractice(storedValues: Record<string, unknown> = { healthScreening: CLEARED_SCREENING }) {
@@ -84,4 +91,14 @@ test('Stop is one tap after an interruption too', async () => {
   expect(screen.getByText('Paused')).toBeOnTheScreen();
   await pressControl('Stop');
   expect(screen.getByText('Stopping is fine.')).toBeOnTheScreen();
+});
+
+test('a daily task opens its exercise after an opt-in', async () => {
+  const assignment = { taskId: 'interoceptive-head-turning', date: TODAY };
+  await openPractice({ healthScreening: CLEARED_SCREENING, taskSchedule: { assignment, skippedTasks: [] } });
+  await pressControl('Include in my daily tasks', 'switch');
+  await pressControl('Back');
+  await pressControl('Home', 'tab');
+  await pressControl(/Meet a little dizziness$/);
+  expect(screen.getByRole('button', { name: 'Start · 30 seconds' })).toBeOnTheScreen();
 });

@@ -31,7 +31,7 @@ export const exposureHierarchy: Dictionary['exposureHierarchy'] = {
     newTitle: 'Neue Stufe',
     editTitle: 'Stufe bearbeiten',
     situation: 'Welche Situation meidest du?',
-    situationPlaceholder: 'Ganz konkret: wo, wann, mit wem',
+    situationPlaceholder: 'Wo und wann?',
     situationHint:
       'Wähle etwas, das die meisten harmlos finden. Autofahren planst du besser in einer Therapie.',
     errors: {
@@ -74,6 +74,8 @@ export const exposureHierarchy: Dictionary['exposureHierarchy'] = {
     completedHint: 'Geh weiter, sobald du der Vorhersage nicht mehr glaubst, auch mit etwas Bammel.',
     attemptsTitle: 'Versuche',
     attemptTitle: 'Versuch {{number}}',
+    deleteAttempt: 'Versuch {{number}} löschen',
+    attemptDeleted: 'Versuch gelöscht',
     beliefChange: '{{before}}\u00a0% vorher · {{after}}\u00a0% nachher',
     omitted: 'Weggelassen: {{habit}}',
   },
@@ -84,7 +86,7 @@ export const exposureHierarchy: Dictionary['exposureHierarchy'] = {
   },
   plan: {
     title: 'Bevor du losgehst',
-    prediction: 'Was, fürchtest du, wird passieren?',
+    prediction: 'Was befürchtest du?',
     predictionPlaceholder: 'Ich kippe nach zehn Minuten um',
     predictionHint: 'Nenne etwas, das du danach prüfen kannst, also nicht nur „Ich werde Angst haben“.',
     predictionRequired: 'Schreib deine Vorhersage auf, damit du sie prüfen kannst.',
@@ -119,6 +121,8 @@ export const exposureHierarchy: Dictionary['exposureHierarchy'] = {
     result: 'Ist es eingetreten?',
     answers: { no: 'Nein', partly: 'Teils', yes: 'Ja' },
     resultRequired: 'Wähle eine Antwort.',
+    occurredAdvice:
+      'Das war schwer, und es zählt trotzdem. Nimm als Nächstes eine kleinere Stufe. Hol dir nach Ohnmacht oder Brustschmerzen zuerst ärztliche Hilfe.',
     observation: 'Was ist passiert?',
     observationPlaceholder: 'Freiwillig: was dir aufgefallen ist',
     belief: 'Wie sehr glaubst du jetzt daran?',

@@ -24,7 +24,7 @@ export const interoceptiveExposure: Dictionary['interoceptiveExposure'] = {
   },
   askDoctor: {
     title: 'Hol dir erst ärztlichen Rat',
-    body: 'Nach einer deiner Antworten passen diese Übungen vielleicht nicht zu dir. In einer Praxis lässt sich klären, welche infrage kommen. Dein Programm geht ohne sie weiter.',
+    body: 'Wegen einer deiner Antworten passen diese Übungen vielleicht nicht zu dir. In einer Praxis lässt sich klären, welche infrage kommen. Dein Programm geht ohne sie weiter.',
   },
   missing: {
     title: 'Diese Übung gibt es nicht mehr',
@@ -32,7 +32,7 @@ export const interoceptiveExposure: Dictionary['interoceptiveExposure'] = {
   },
   list: {
     bannerTitle: 'Dem Körper begegnen',
-    bannerBody: 'Probiere jede Übung aus. Wiederhole, was deinen Attacken ähnelt.',
+    advice: 'Probiere jede Übung aus. Wiederhole, was deinen Attacken ähnelt.',
     title: 'Übungen',
     order: 'Die sanfteste zuerst',
     history_one: '{{count}} Runde · Ähnlichkeit {{similarity}} von 10',
@@ -66,6 +66,8 @@ export const interoceptiveExposure: Dictionary['interoceptiveExposure'] = {
   summary: {
     title: 'Du hast es gewagt.',
     body: 'Der Versuch zählt, egal was die Zahlen sagen. Am meisten lernst du aus mehreren Runden nacheinander.',
+    stoppedBody:
+      'Hast du wegen Schmerzen, pfeifendem Atem oder drohender Ohnmacht aufgehört, hol dir vor der nächsten Runde ärztlichen Rat.',
     expected: 'Erwartet {{level}}',
     actual: 'Erlebt {{level}}',
     again: 'Noch eine Runde',

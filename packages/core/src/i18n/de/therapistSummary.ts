@@ -4,7 +4,7 @@ export const therapistSummary: Dictionary['therapistSummary'] = {
   title: 'Übersicht für die Praxis',
   tagline: 'Dein Tagebuch und deine Fortschritte auf ein bis zwei Seiten, für den nächsten Termin.',
   bannerTitle: 'Weniger erklären müssen',
-  bannerBody: 'Ein kurzes PDF für Arztpraxis oder Therapie.',
+  bannerOverline: 'Ein PDF zum Mitnehmen',
   includeNotes: 'Mit meinen Notizen',
   includeNotesHint: 'Hängt deine Notizen aus dem Tagebuch an',
   privacy: 'Das PDF entsteht auf diesem Handy. Du entscheidest, wer es bekommt.',

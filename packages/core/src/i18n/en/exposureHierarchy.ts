@@ -29,7 +29,7 @@ export const exposureHierarchy = {
     newTitle: 'New step',
     editTitle: 'Edit step',
     situation: 'Which situation do you avoid?',
-    situationPlaceholder: 'Be specific: where, when, with whom',
+    situationPlaceholder: 'Where and when?',
     situationHint: 'Choose something most people find harmless. Plan driving with a therapist.',
     errors: {
       required: 'Describe the situation, or pick an idea.',
@@ -71,6 +71,8 @@ export const exposureHierarchy = {
     completedHint: 'Move on once you no longer believe the prediction, even if nerves remain.',
     attemptsTitle: 'Attempts',
     attemptTitle: 'Attempt {{number}}',
+    deleteAttempt: 'Delete attempt {{number}}',
+    attemptDeleted: 'Attempt deleted',
     beliefChange: '{{before}}% before · {{after}}% after',
     omitted: 'Left out: {{habit}}',
   },
@@ -116,6 +118,8 @@ export const exposureHierarchy = {
     result: 'Did it happen?',
     answers: { no: 'No', partly: 'Partly', yes: 'Yes' },
     resultRequired: 'Choose one answer.',
+    occurredAdvice:
+      'That was hard, and it still counts. Try a smaller step next. If you fainted or had chest pain, get medical help first.',
     observation: 'What happened?',
     observationPlaceholder: 'Optional: what you noticed or learnt',
     belief: 'How likely does it feel now?',

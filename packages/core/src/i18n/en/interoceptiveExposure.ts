@@ -27,7 +27,7 @@ export const interoceptiveExposure = {
   missing: { title: 'This exercise is gone', body: 'An update removed it. The others are still here.' },
   list: {
     bannerTitle: 'Meet the sensations',
-    bannerBody: 'Try each once. Then repeat those that feel most like your attacks.',
+    advice: 'Try each once. Then repeat those that feel most like your attacks.',
     title: 'Exercises',
     order: 'Mildest first',
     history_one: '{{count}} round · likeness {{similarity}} of 10',
@@ -61,6 +61,8 @@ export const interoceptiveExposure = {
   summary: {
     title: 'You gave it a go.',
     body: 'What counts is that you tried, whatever the numbers say. Several rounds in a row teach the most.',
+    stoppedBody:
+      'If you stopped because of pain, wheezing or feeling faint, ask a doctor before another round.',
     expected: 'Expected {{level}}',
     actual: 'Felt {{level}}',
     again: 'Another round',

@@ -2,7 +2,7 @@ export const therapistSummary = {
   title: 'Summary for your doctor',
   tagline: 'Your Diary and progress on one or two pages, to take to an appointment.',
   bannerTitle: 'Less to explain',
-  bannerBody: 'A short PDF for a doctor or therapist.',
+  bannerOverline: 'A PDF to take along',
   includeNotes: 'Include my notes',
   includeNotesHint: 'Adds your Diary notes on extra pages',
   privacy: 'The PDF is made on this phone. You decide who gets it.',
@@ -13,7 +13,7 @@ export const therapistSummary = {
     meanLevel: 'Average anxiety',
     episodes: 'Panic attacks',
     episodesPerWeek: 'Attacks per week',
-    attempts: 'Situations faced',
+    attempts: 'Exposure attempts',
   },
   document: {
     title: 'Anxiety and panic: a summary',

@@ -2,7 +2,7 @@ import { createInMemoryStorage } from '@leeward/dev/stand-ins/storage';
 import { expect, test } from 'vitest';
 
 import { backupSchema } from '../../domain/backup';
-import { buildAttempt, CLEARED_SCREENING } from '../../testing/recoveryRecords';
+import { buildAttempt, buildStep, CLEARED_SCREENING } from '../../testing/recoveryRecords';
 import { saveExposureAttempt } from '../exposureHierarchy';
 import { loadStores } from '../stores';
 
@@ -10,7 +10,7 @@ import { deleteLocalData } from './deleteLocalData';
 import backupFixture from './fixtures/backup-v1-recovery.json';
 import storeFixture from './fixtures/store-v1-recovery.json';
 import { collectRecoveryData } from './recoveryData';
-import { createDevice, exportData, mergeData, restoreData } from './testing/testDevice';
+import { createDevice, exportData, launchDevice, mergeData, restoreData } from './testing/testDevice';
 
 const BACKUP_DATA = backupSchema.parse(backupFixture).data;
 
@@ -37,6 +37,20 @@ test('restoring a phone’s own backup adds no duplicates', async () => {
   const device = await launchFixtureDevice();
   await restoreData(device, BACKUP_DATA);
   expect(await exportData(device)).toEqual(backupFixture.data);
+});
+
+test('the same situation from another phone becomes one step with its attempts', async () => {
+  const localStep = buildStep(1, { situation: 'Bus' });
+  const device = await launchDevice({ exposureSteps: [localStep] });
+  await restoreData(device, {
+    ...BACKUP_DATA,
+    exposureSteps: [buildStep(0, { situation: 'bus' })],
+    exposureAttempts: [buildAttempt(1)],
+  });
+  expect(await exportData(device)).toMatchObject({
+    exposureSteps: [localStep],
+    exposureAttempts: [{ stepId: localStep.id }],
+  });
 });
 
 test('an older backup does not reopen a finished attempt', async () => {

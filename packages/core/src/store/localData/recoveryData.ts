@@ -1,4 +1,4 @@
-import { type BackupData, mergeRecords } from '../../domain/backup';
+import { type BackupData, mergeLabelledRecords, mergeRecords } from '../../domain/backup';
 import { mergeHealthScreenings } from '../../domain/interoceptiveExposure';
 import { listRecords } from '../../domain/recordsByMonth';
 import type { Stores } from '../stores';
@@ -21,11 +21,23 @@ export function collectRecoveryData(stores: Stores): RecoveryData {
 }
 
 /** Steps are written before the attempts that refer to them. */
+function planExposureWrites({ exposureSteps, exposureAttempts }: Stores, data: RecoveryData): PlannedWrite[] {
+  const { records, replacementIds } = mergeLabelledRecords(
+    exposureSteps.getState().value,
+    data.exposureSteps ?? [],
+    ({ situation }) => situation,
+  );
+  const attempts = (data.exposureAttempts ?? []).map((attempt) => ({
+    ...attempt,
+    stepId: replacementIds.get(attempt.stepId) ?? attempt.stepId,
+  }));
+  return [() => exposureSteps.update(() => records), ...planVersionedWrites(exposureAttempts, attempts)];
+}
+
 export function planRecoveryWrites(stores: Stores, data: RecoveryData): PlannedWrite[] {
-  const { skippedTasks = [], exposureSteps = [], healthScreening = null } = data;
+  const { skippedTasks = [], healthScreening = null } = data;
   return [
-    () => stores.exposureSteps.update((local) => mergeRecords(local, exposureSteps)),
-    ...planVersionedWrites(stores.exposureAttempts, data.exposureAttempts ?? []),
+    ...planExposureWrites(stores, data),
     () => stores.healthScreening.update((local) => mergeHealthScreenings(local, healthScreening)),
     ...planVersionedWrites(stores.interoceptiveTrials, data.interoceptiveTrials ?? []),
     // Today's assignment is dropped, because the restored history can put the programme further on.

@@ -16,6 +16,7 @@ import { Chip } from '../../../components/Chip';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { FieldError } from '../../../components/FieldError';
 import { NavigationBar } from '../../../components/NavigationBar';
+import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { Text } from '../../../components/Text';
@@ -75,6 +76,7 @@ export function AttemptOutcomeForm({ attempt }: { attempt: ExposureAttempt }): R
           ))}
         </ChipGroup>
         {isSubmitted && result === null && <FieldError message={t('outcome.resultRequired')} />}
+        {result === 'yes' && <Notice message={t('outcome.occurredAdvice')} />}
         <BeliefField
           label={t('outcome.belief')}
           value={beliefAfterPercent}

@@ -6,6 +6,7 @@ import { Box } from '../../../components/Box';
 import { Chip } from '../../../components/Chip';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { Text } from '../../../components/Text';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 
 const SUGGESTION_KEYS = ['walk', 'queue', 'bus', 'lift', 'cafe', 'cinema', 'homeAlone', 'train'] as const;
 
@@ -16,6 +17,7 @@ interface SituationSuggestionsProps {
 
 export function SituationSuggestions({ existingSteps, onSelect }: SituationSuggestionsProps): ReactNode {
   const { t } = useTranslation('exposureHierarchy');
+  const isCompact = useIsCompact();
   const situations = SUGGESTION_KEYS.map((key) => t(`situations.${key}`)).filter(
     (situation) => validateSituation(situation, existingSteps) === null,
   );
@@ -24,7 +26,7 @@ export function SituationSuggestions({ existingSteps, onSelect }: SituationSugge
   return (
     <Box gap="s">
       <Text variant="overline">{t('editor.suggestionsTitle')}</Text>
-      <ChipGroup>
+      <ChipGroup isScrollable={isCompact}>
         {situations.map((situation) => (
           <Chip key={situation} role="button" label={situation} onPress={() => onSelect(situation)} />
         ))}

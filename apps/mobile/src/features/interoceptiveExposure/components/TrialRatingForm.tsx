@@ -7,6 +7,7 @@ import {
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionBar } from '../../../components/ActionBar';
 import { Box } from '../../../components/Box';
 import { Button } from '../../../components/Button';
 import { HelpIconButton } from '../../../components/HelpIconButton';
@@ -75,17 +76,17 @@ export function TrialRatingForm({
           onChange={setSimilarity}
           isSubmitted={isSubmitted}
         />
-        <Box flexGrow={1} justifyContent="flex-end">
-          <Button
-            variant="inverse"
-            size="large"
-            label={t('common:save')}
-            isBusy={isSaving}
-            onPress={submitForm}
-          />
-        </Box>
       </ScrollBody>
-      <EmergencyButton />
+      <ActionBar gap="xxs" paddingBottom="xxs">
+        <Button
+          variant="inverse"
+          size="large"
+          label={t('common:save')}
+          isBusy={isSaving}
+          onPress={submitForm}
+        />
+        <EmergencyButton />
+      </ActionBar>
     </SessionScreen>
   );
 }

@@ -29,7 +29,11 @@ export function TrialSession({ exercise, expectedFear, onRestart }: TrialSession
   const [savedTrial, setSavedTrial] = useState<InteroceptiveTrial | null>(null);
   const isPaused = status === 'paused';
 
-  if (savedTrial) return <TrialSummary trial={savedTrial} onRestart={onRestart} />;
+  if (savedTrial) {
+    return (
+      <TrialSummary trial={savedTrial} isComplete={elapsedS >= exercise.durationS} onRestart={onRestart} />
+    );
+  }
   if (status === 'done') {
     return (
       <TrialRatingForm

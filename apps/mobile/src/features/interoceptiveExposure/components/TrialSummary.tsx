@@ -5,20 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { SessionSummary } from '../../../components/SessionSummary';
 import { Tag } from '../../../components/Tag';
 
-export function TrialSummary({
-  trial,
-  onRestart,
-}: {
+interface TrialSummaryProps {
   trial: InteroceptiveTrial;
+  isComplete: boolean;
   onRestart: () => void;
-}): ReactNode {
+}
+
+export function TrialSummary({ trial, isComplete, onRestart }: TrialSummaryProps): ReactNode {
   const { t } = useTranslation('interoceptiveExposure', { keyPrefix: 'summary' });
   const isRewarded = trial.durationS >= MIN_REWARDED_TRIAL_DURATION_S;
 
   return (
     <SessionSummary
       title={t('title')}
-      message={t('body')}
+      message={t(isComplete ? 'body' : 'stoppedBody')}
       activity={isRewarded ? { kind: 'interoceptive', refId: trial.exerciseId } : null}
       isAcute={false}
       restartLabel={t('again')}

@@ -39,11 +39,12 @@ export function InteroceptiveExposureScreen(): ReactNode {
             gradient={GRADIENTS.ocean}
             titleVariant="heading"
             title={t('list.bannerTitle')}
-            subtitle={t('list.bannerBody')}
-            paddingBottom="xl"
+            overline={t('list.order')}
+            minHeight={128}
+            paddingBottom="xxl"
           />
           <StorageNotice stores={[interoceptiveTrials]} />
-          <SectionHeading title={t('list.title')} detail={t('list.order')} />
+          <SectionHeading title={t('list.title')} subtitle={t('list.advice')} />
           <ListCard>
             {interoceptiveExercises.map((exercise, index) => (
               <ExerciseRow key={exercise.id} exercise={exercise} tone={getDecorativeTone(index)} />

@@ -91,7 +91,7 @@ export function renderInfluenceSection(
       caption: t('document.influencesCaption'),
       columns: columnKeys.map((key) => t(`document.columns.${key}`)),
       rows,
-      maxRowCount: 8,
+      maxRowCount: 10,
     },
     language,
   );

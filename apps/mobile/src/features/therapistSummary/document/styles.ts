@@ -47,17 +47,19 @@ export const DOCUMENT_STYLES = html`
       width: 100%;
       margin-top: 4pt;
       border-collapse: collapse;
+      font-size: 8.5pt;
+      line-height: 1.2;
     }
     th,
     td {
-      padding: 3pt 0 3pt 8pt;
+      padding: 2.5pt 0 2.5pt 8pt;
       border-bottom: 0.5pt solid ${border};
       text-align: right;
       vertical-align: top;
       white-space: nowrap;
     }
     th {
-      width: 68pt;
+      width: 58pt;
     }
     th:first-child,
     td:first-child {

@@ -44,8 +44,9 @@ export function TherapistSummaryScreen(): ReactNode {
             gradient={GRADIENTS.ocean}
             titleVariant="heading"
             title={t('bannerTitle')}
-            subtitle={t('bannerBody')}
+            overline={t('bannerOverline')}
             minHeight={128}
+            paddingBottom="xxl"
           />
           <DateRangeField value={range} onChange={setRange} />
           <ListCard>
