@@ -171,8 +171,8 @@ test('logging an episode', async ({ openDiary, tapControl, t, capture }) => {
 
 test('episode review without an episode', async ({ openDiary, tapControl, appLocale, t, capture }) => {
   const { chapters } = readBundledContent(appLocale);
-  const chapter = chapters.find(({ activity }) => activity?.kind === 'review');
-  if (!chapter?.activity) throw new Error('No chapter has an activity of kind "review".');
+  const chapter = chapters.find(({ activity }) => activity.kind === 'review');
+  if (!chapter) throw new Error('No chapter has an activity of kind "review".');
   await openDiary();
   await tapControl(t('tabs.knowledge'), 'tab');
   await tapControl(new RegExp(chapter.title));
