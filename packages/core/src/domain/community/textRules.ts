@@ -18,7 +18,7 @@ export const COMMUNITY_TEXT_RULES = {
 
 export type CommunityTextKind = keyof typeof COMMUNITY_TEXT_RULES;
 
-export interface LengthViolation {
+interface LengthViolation {
   code: 'min_length' | 'max_length';
   limit: number;
   length: number;

@@ -24,7 +24,7 @@ export const account: Dictionary['account'] = {
     body: 'Wir haben sechs Ziffern an {{email}} geschickt. Sie gelten 10 Minuten.',
     label: 'Sechsstelliger Code',
     resend: 'Neuen Code senden',
-    resendIn: 'Neuer Code in {{count}} s',
+    resendIn: 'Neuer Code in {{count}} s möglich',
     resent: 'Neuer Code gesendet',
     changeEmail: 'Andere Adresse verwenden',
   },

@@ -1,7 +1,7 @@
 import type { Dictionary } from '../dictionary';
 
 export const chat: Dictionary['chat'] = {
-  welcome: { title: 'Ein bisschen Gesellschaft', body: 'Schau rein, sag Hallo oder lies einfach mit.' },
+  welcome: { title: 'Setz dich dazu', body: 'Sag Hallo oder lies einfach mit.' },
   rooms: 'Räume',
   composer: 'Deine Nachricht',
   live: 'Verbunden',

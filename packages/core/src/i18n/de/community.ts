@@ -3,8 +3,8 @@ import type { Dictionary } from '../dictionary';
 export const community: Dictionary['community'] = {
   sections: { forum: 'Forum', chat: 'Chat' },
   invitation: {
-    title: 'Du bist damit nicht allein',
-    body: 'Lies und schreib mit Menschen, die Panik kennen. Deinen Namen wählst du selbst.',
+    title: 'Du bist nicht allein',
+    body: 'Schreib mit Menschen, die Panik kennen. Ein Spitzname reicht.',
   },
   peerSupport:
     'Hier helfen sich Betroffene. Das ist kein Krisendienst, und vielleicht liest gerade niemand mit.',

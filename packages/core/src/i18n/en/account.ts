@@ -22,7 +22,7 @@ export const account = {
     body: 'We sent six digits to {{email}}. They work for 10 minutes.',
     label: 'Six-digit code',
     resend: 'Send a new code',
-    resendIn: 'New code in {{count}} s',
+    resendIn: 'You can ask for a new code in {{count}} s',
     resent: 'New code sent',
     changeEmail: 'Use another address',
   },

@@ -1,5 +1,5 @@
 export const chat = {
-  welcome: { title: 'A little company', body: 'Drop in, say hello or just read along.' },
+  welcome: { title: 'A little company', body: 'Say hello, or just read along.' },
   rooms: 'Rooms',
   composer: 'Write a message',
   live: 'Connected',

@@ -1,8 +1,8 @@
 export const community = {
   sections: { forum: 'Forum', chat: 'Chat' },
   invitation: {
-    title: 'You’re not alone in this',
-    body: 'Read and write with people who know panic, under a name you choose.',
+    title: 'You’re not alone',
+    body: 'Talk with people who know panic. A nickname is enough.',
   },
   peerSupport: 'This is peer support, not a crisis service. There may be nobody reading right now.',
   categories: 'Categories',

@@ -1,3 +1,4 @@
 export * from './communityStores';
+export { PROFILE_STORAGE_KEY } from './credentialStorage';
 export { getDraftKey } from './draftsStore';
-export { type MemberSession, PROFILE_STORAGE_KEY } from './memberSessionStore';
+export type { MemberSession } from './memberSessionStore';

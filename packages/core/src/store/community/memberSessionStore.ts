@@ -1,15 +1,13 @@
-import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { MemberApi } from '../../api/community';
 import type { ApiSchemas } from '../../api/schemas';
-import { type Profile, profileSchema } from '../../domain/community';
+import type { Profile } from '../../domain/community';
 import type { ReadonlyStore } from '../persistentStore';
 import type { StoreDependencies } from '../storeDependencies';
-import { readStoredValue, writeStoredValue } from '../storedValue';
 import { createTaskQueue } from '../taskQueue';
 
-export const PROFILE_STORAGE_KEY = 'community/profile';
+import { createCredentialStorage } from './credentialStorage';
 
 export interface MemberSession {
   profile: Profile;
@@ -48,17 +46,12 @@ export function createMemberSessionStore(
     session: null,
     hasExpired: false,
   }));
-  const storedProfile = {
-    storage,
-    key: PROFILE_STORAGE_KEY,
-    schema: z.nullable(profileSchema),
-    defaultValue: null,
-  };
+  const credentialStorage = createCredentialStorage(storage, tokenStorage);
   const enqueue = createTaskQueue();
 
   async function deleteSession(hasExpired: boolean): Promise<void> {
     setState({ session: null, hasExpired });
-    await Promise.all([tokenStorage.deleteToken(), storage.removeItem(PROFILE_STORAGE_KEY), clearCache()]);
+    await Promise.all([credentialStorage.deleteCredentials(), clearCache()]);
   }
 
   function publishSession({ token, profile }: ApiSchemas['Session']): void {
@@ -71,15 +64,13 @@ export function createMemberSessionStore(
   }
 
   async function restoreSession(): Promise<void> {
-    const [token, result] = await Promise.all([tokenStorage.readToken(), readStoredValue(storedProfile)]);
-    if (token !== null && result.status === 'ready' && result.value)
-      publishSession({ token, profile: result.value });
+    const credentials = await credentialStorage.readCredentials();
+    if (credentials) publishSession(credentials);
     setState({ isLoaded: true });
   }
 
   async function startSession(credentials: ApiSchemas['Session']): Promise<void> {
-    await tokenStorage.writeToken(credentials.token);
-    await writeStoredValue(storedProfile, credentials.profile);
+    await credentialStorage.writeCredentials(credentials);
     publishSession(credentials);
   }
 
@@ -87,7 +78,7 @@ export function createMemberSessionStore(
     const { session } = store.getState();
     if (session?.profile.userId !== profile.userId) return;
     setState({ session: { ...session, profile } });
-    await writeStoredValue(storedProfile, profile);
+    await credentialStorage.writeProfile(profile);
   }
 
   function endSession(): Promise<void> {

@@ -9,13 +9,14 @@ import { ScrollBody } from '../../../components/ScrollBody';
 import { StatusView } from '../../../components/StatusView';
 import { useThemeTokens } from '../../../theme';
 import { ActionError } from '../components/ActionError';
-import { PeerSupportNote } from '../components/PeerSupportNote';
 import { useServerAction } from '../hooks/useServerAction';
 import { PostMenu, selectPost } from '../moderation/PostMenu';
 import type { SelectedPost } from '../moderation/PostSheets';
 import { useLoadOlderMessages } from '../queries/messages';
 
 import { MessageBubble } from './MessageBubble';
+import { PeerSupportNote } from './PeerSupportNote';
+import { useEndAnchor } from './useEndAnchor';
 
 /** A new message scrolls into view only for a reader within a fifth of a screen of the end. */
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
@@ -31,6 +32,7 @@ export function MessageList({ roomId, history, ref }: MessageListProps): ReactNo
   const { spacing } = useThemeTokens();
   const rows = useMemo(() => listMessageRows(history), [history]);
   const olderPage = useServerAction(useLoadOlderMessages(roomId));
+  const endAnchor = useEndAnchor(() => ref.current?.scrollToEnd({ animated: false }));
   const [selectedPost, setSelectedPost] = useState<SelectedPost | null>(null);
 
   function loadOlderMessages(): void {
@@ -47,7 +49,7 @@ export function MessageList({ roomId, history, ref }: MessageListProps): ReactNo
   }
 
   return (
-    <>
+    <Box flex={1} onLayout={endAnchor.onLayout}>
       <FlashList
         ref={ref}
         tabIndex={0}
@@ -75,11 +77,12 @@ export function MessageList({ roomId, history, ref }: MessageListProps): ReactNo
             <ActionError message={olderPage.errorMessage} />
           </Box>
         }
+        onScroll={endAnchor.onScroll}
         onStartReached={loadOlderMessages}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={{ paddingHorizontal: spacing.l, paddingBottom: spacing.m }}
       />
       {selectedPost && <PostMenu post={selectedPost} onClose={() => setSelectedPost(null)} />}
-    </>
+    </Box>
   );
 }

@@ -15,7 +15,6 @@ import { QueryStatus } from '../components/QueryStatus';
 import { StaleDataNotice } from '../components/StaleDataNotice';
 import { ComposerBar } from '../composer/ComposerBar';
 import { useIsUnreachable } from '../hooks/useIsUnreachable';
-import { useOnKeyboardShow } from '../hooks/useOnKeyboardShow';
 import { useScrollToEnd } from '../hooks/useScrollToEnd';
 import { useCreateMessage, useRoomHistory } from '../queries/messages';
 import { useRooms } from '../queries/rooms';
@@ -41,7 +40,6 @@ function Room({ roomId }: { roomId: string }): ReactNode {
   const isUnreachable = useIsUnreachable(query.error);
   const createMessage = useCreateMessage(roomId);
   const [listRef, scrollToEnd] = useScrollToEnd<MessageRow>();
-  useOnKeyboardShow(scrollToEnd);
 
   return (
     <Screen>

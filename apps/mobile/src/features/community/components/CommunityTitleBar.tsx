@@ -3,18 +3,23 @@ import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { HelpIconButton } from '../../../components/HelpIconButton';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { TitleBar } from '../../../components/TitleBar';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 
-/** Offers New thread when `onNewThread` is given. */
+const MIN_WIDTH_FOR_ICON_AND_LABEL = 372;
+
+/** Offers New thread when `onNewThread` is given, and Help now where a floating button would cover too much. */
 export function CommunityTitleBar({ onNewThread }: { onNewThread?: () => void }): ReactNode {
   const { t } = useTranslation(['community', 'account', 'common']);
   const navigation = useNavigation();
   const isCompact = useIsCompact();
+  const { width, fontScale } = useWindowDimensions();
 
   return (
     <TitleBar title={t('common:tabs.community')}>
@@ -29,13 +34,20 @@ export function CommunityTitleBar({ onNewThread }: { onNewThread?: () => void })
           />
         )}
         {onNewThread && !isCompact && (
-          <Button variant="secondary" size="small" icon={Plus} label={t('newThread')} onPress={onNewThread} />
+          <Button
+            variant="secondary"
+            size="small"
+            icon={width / fontScale >= MIN_WIDTH_FOR_ICON_AND_LABEL ? Plus : undefined}
+            label={t('newThread')}
+            onPress={onNewThread}
+          />
         )}
         <IconButton
           icon={CircleUserRound}
           label={t('account:title')}
           onPress={() => navigation.navigate('Account')}
         />
+        {isCompact && <HelpIconButton />}
       </Row>
     </TitleBar>
   );

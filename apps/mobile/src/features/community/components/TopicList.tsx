@@ -12,6 +12,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { HELP_BUTTON_CLEARANCE } from '../../../components/HelpFloatingButton';
 import { IconBadge } from '../../../components/IconBadge';
@@ -21,7 +22,6 @@ import { ScrollBody } from '../../../components/ScrollBody';
 import { SectionHeading } from '../../../components/SectionHeading';
 import type { Tone } from '../../../theme';
 
-import { PeerSupportNote } from './PeerSupportNote';
 import { QueryStatus } from './QueryStatus';
 import { StaleDataNotice } from './StaleDataNotice';
 
@@ -46,6 +46,7 @@ interface TopicListProps {
 
 /** Lists the forum's categories or the chat's rooms. */
 export function TopicList({ title, banner, query, onSelect }: TopicListProps): ReactNode {
+  const { t } = useTranslation('community');
   return (
     <>
       {query.data && <StaleDataNotice query={query} />}
@@ -53,7 +54,7 @@ export function TopicList({ title, banner, query, onSelect }: TopicListProps): R
         {query.data ? (
           <>
             {banner}
-            <SectionHeading title={title} />
+            <SectionHeading title={title} subtitle={t('peerSupport')} />
             <ListCard>
               {query.data.map(({ id, name, description }) => (
                 <ListRow
@@ -65,7 +66,6 @@ export function TopicList({ title, banner, query, onSelect }: TopicListProps): R
                 />
               ))}
             </ListCard>
-            <PeerSupportNote />
           </>
         ) : (
           <QueryStatus query={query} />

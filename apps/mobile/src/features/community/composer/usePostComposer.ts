@@ -25,6 +25,8 @@ interface PostComposerOptions {
   kind: PostKind;
   /** The thread or room that the post goes to. Each has its own draft. */
   parentId?: string | number;
+  /** Returns false to stop the send. It runs after the crisis check, which applies to an incomplete post too. */
+  validateDraft?: (content: PostContent) => boolean;
   sendPost: (draft: PostDraft) => Promise<{ id: number }>;
   onSent: (postId: number) => void;
 }
@@ -33,7 +35,7 @@ export interface PostComposer {
   content: PostContent;
   editContent: (changes: Partial<PostContent>) => void;
   discardDraft: () => void;
-  /** Sends the draft, unless crisis resources must be shown first. The caller validates it. */
+  /** Sends the draft, unless crisis resources must be shown first. */
   submitPost: () => void;
   isSending: boolean;
   errorMessage: string | undefined;
@@ -60,12 +62,14 @@ function useAwardPostPoints(): (refId: string) => Promise<void> {
 export function usePostComposer({
   kind,
   parentId = 'new',
+  validateDraft = () => true,
   sendPost,
   onSent,
 }: PostComposerOptions): PostComposer {
   const { drafts } = useStores().community;
   const draftKey = getDraftKey(useMember().profile.userId, `${kind}/${parentId}`);
   const draft = useStore(drafts, (state) => state[draftKey]);
+  const content = draft ?? EMPTY_POST_CONTENT;
   const awardPoints = useAwardPostPoints();
   const [isDraftSaved, setIsDraftSaved] = useState(true);
   const [isCrisisPromptOpen, setIsCrisisPromptOpen] = useState(false);
@@ -86,11 +90,11 @@ export function usePostComposer({
 
   function sendDraft(): void {
     setIsCrisisPromptOpen(false);
-    if (draft) sending.run(draft);
+    if (validateDraft(content) && draft) sending.run(draft);
   }
 
   function submitPost(): void {
-    if (draft && [draft.title, draft.body].some((text) => containsCrisisLanguage(text))) {
+    if ([content.title, content.body].some((text) => containsCrisisLanguage(text))) {
       Keyboard.dismiss();
       setIsCrisisPromptOpen(true);
     } else {
@@ -99,7 +103,7 @@ export function usePostComposer({
   }
 
   return {
-    content: draft ?? EMPTY_POST_CONTENT,
+    content,
     editContent: (changes) => {
       sending.clearError();
       trackDraftWrite(drafts.editDraft(draftKey, changes));

@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { MAX_FONT_SCALE } from '../../../theme';
 import { AuthorLine } from '../components/AuthorLine';
 import { RemovedPost } from '../components/RemovedPost';
 
@@ -36,7 +37,7 @@ export function PostCard({
       </AuthorLine>
       <Box gap="s" paddingRight="m">
         {isThread && (
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE.body}>
             {post.title}
           </Text>
         )}

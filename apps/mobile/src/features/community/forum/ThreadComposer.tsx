@@ -1,8 +1,8 @@
-import { findLengthViolation } from '@leeward/core';
+import { findLengthViolation, type PostContent } from '@leeward/core';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
@@ -48,22 +48,26 @@ export function ThreadComposer({ defaultCategoryId, onSent }: ThreadComposerProp
   const categoriesQuery = useCategories();
   const createThread = useCreateThread();
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  const getCategoryId = (content: PostContent): string | undefined => content.categoryId ?? defaultCategoryId;
+
+  function validateDraft(content: PostContent): boolean {
+    Keyboard.dismiss();
+    setWasSubmitted(true);
+    if (getCategoryId(content) === undefined || findLengthViolation('title', content.title)) {
+      scrollRef.current?.scrollTo({ y: 0 });
+      return false;
+    }
+    return !findLengthViolation('thread', content.body);
+  }
+
   const composer = usePostComposer({
     kind: 'thread',
-    sendPost: (draft) => createThread({ ...draft, categoryId: draft.categoryId ?? defaultCategoryId ?? '' }),
+    validateDraft,
+    sendPost: (draft) => createThread({ ...draft, categoryId: getCategoryId(draft) ?? '' }),
     onSent,
   });
   const { title, body } = composer.content;
-  const categoryId = composer.content.categoryId ?? defaultCategoryId;
-
-  function submitForm(): void {
-    // Without the keyboard, every field's error is in view.
-    Keyboard.dismiss();
-    setWasSubmitted(true);
-    if (categoryId && !findLengthViolation('title', title) && !findLengthViolation('thread', body)) {
-      composer.submitPost();
-    }
-  }
 
   function discardDraft(): void {
     setWasSubmitted(false);
@@ -76,10 +80,15 @@ export function ThreadComposer({ defaultCategoryId, onSent }: ThreadComposerProp
         {(title !== '' || body !== '') && <DiscardDraftButton onDiscard={discardDraft} />}
       </NavigationBar>
       {!categoriesQuery.data && <StaleDataNotice query={categoriesQuery} />}
-      <ThreadFields composer={composer} categoryId={categoryId} wasSubmitted={wasSubmitted} />
+      <ThreadFields
+        composer={composer}
+        categoryId={getCategoryId(composer.content)}
+        scrollRef={scrollRef}
+        wasSubmitted={wasSubmitted}
+      />
       <ActionBar>
         <ComposerFeedback composer={composer} />
-        <Button label={t('composer.post')} isBusy={composer.isSending} onPress={submitForm} />
+        <Button label={t('composer.post')} isBusy={composer.isSending} onPress={composer.submitPost} />
       </ActionBar>
     </Screen>
   );

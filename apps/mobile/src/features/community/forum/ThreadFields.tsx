@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, type RefObject, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView, TextInput } from 'react-native';
 
@@ -11,9 +11,9 @@ import { TextField } from '../../../components/TextField';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { MAX_DRAFT_LENGTH, type PostComposer } from '../composer/usePostComposer';
 import { useLengthError } from '../hooks/useLengthError';
-import { useOnKeyboardShow } from '../hooks/useOnKeyboardShow';
 
 import { CategoryChips } from './CategoryChips';
+import { useOnKeyboardShow } from './useOnKeyboardShow';
 
 /** Low enough to fit between the header and the keyboard, so that the caret stays visible. */
 const BODY_HEIGHTS = { regular: 180, compact: 120 };
@@ -22,12 +22,17 @@ interface ThreadFieldsProps {
   composer: PostComposer;
   categoryId: string | undefined;
   wasSubmitted: boolean;
+  scrollRef: RefObject<ScrollView | null>;
 }
 
-export function ThreadFields({ composer, categoryId, wasSubmitted }: ThreadFieldsProps): ReactNode {
+export function ThreadFields({
+  composer,
+  categoryId,
+  wasSubmitted,
+  scrollRef,
+}: ThreadFieldsProps): ReactNode {
   const { t } = useTranslation('community');
   const isCompact = useIsCompact();
-  const scrollRef = useRef<ScrollView>(null);
   const bodyRef = useRef<TextInput>(null);
   const { content, editContent, isSending } = composer;
   const titleError = useLengthError('title', content.title, wasSubmitted);

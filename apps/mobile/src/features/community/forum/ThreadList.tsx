@@ -10,6 +10,7 @@ import { StatusView } from '../../../components/StatusView';
 import { QueryList } from '../components/QueryList';
 import { useMember } from '../hooks/useMember';
 import { QueueShortcut } from '../moderation/QueueShortcut';
+import { useRefreshPostsOnFocus } from '../queries/posts';
 import { useThreads } from '../queries/threads';
 
 import { CategoryChips } from './CategoryChips';
@@ -26,6 +27,7 @@ export function ThreadList({ categoryId, onSelectCategory, onNewThread }: Thread
   const { t } = useTranslation('community');
   const { profile } = useMember();
   const query = useThreads(categoryId);
+  useRefreshPostsOnFocus();
 
   return (
     <>

@@ -55,19 +55,14 @@ function Discussion({ thread }: { thread: Thread }): ReactNode {
           )
         }
       />
-      {thread.hidden ? (
-        <Text variant="caption" textAlign="center" padding="l">
-          {t('threadClosed')}
-        </Text>
-      ) : (
-        <ComposerBar
-          kind="reply"
-          parentId={thread.id}
-          label={t('composer.reply')}
-          sendPost={createReply}
-          onSent={scrollToEnd}
-        />
-      )}
+      <ComposerBar
+        kind="reply"
+        parentId={thread.id}
+        label={t('composer.reply')}
+        closedMessage={thread.hidden ? t('threadClosed') : undefined}
+        sendPost={createReply}
+        onSent={scrollToEnd}
+      />
       {selectedPost && <PostMenu post={selectedPost} onClose={() => setSelectedPost(null)} />}
     </>
   );

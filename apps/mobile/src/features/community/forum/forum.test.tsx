@@ -104,6 +104,16 @@ test('crisis language shows the country’s resources first, and the thread can 
   expect(screen.getByRole('heading', { name: NEW_THREAD.title })).toBeOnTheScreen();
 });
 
+test('crisis language shows the resources even when the thread has no title yet', async () => {
+  await openCommunity('robin');
+  await pressAndLoad('New thread');
+  await enterText('Your post', 'I want to die');
+
+  await pressAndLoad('Post');
+
+  expect(screen.getByText('Samaritans')).toBeOnTheScreen();
+});
+
 test('a thread written offline survives a restart and is not sent on reconnecting', async () => {
   const services = await openCommunity('robin');
   await settleAfter(() => services.network.setOnline(false));
@@ -142,6 +152,33 @@ test('a reply appears in its thread and in the list’s count', async () => {
 
   await pressAndLoad('Back');
   expect(screen.getByRole('button', { name: /^A week of mornings.*1 reply/ })).toBeOnTheScreen();
+});
+
+test('a reply draft stays available after its thread is removed', async () => {
+  const services = createInMemoryServices();
+  const author = createOtherClient(services, 'igel');
+  const { id } = await author.createThread(NEW_THREAD);
+  await openCommunity('robin', services);
+  await pressAndLoad(/^A new question/);
+  await enterText('Write a reply', 'Yes, it does.');
+  await settleAfter(() => services.lifecycle.setActivity('background'));
+
+  await author.deletePost({ targetType: 'thread', targetId: id });
+  await settleAfter(() => services.lifecycle.setActivity('active'));
+
+  expect(screen.getByText('removed')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue('Yes, it does.');
+});
+
+test('returning to the tab after a minute shows new threads', async () => {
+  const services = await openCommunity('robin');
+  await pressAndLoad('Home', 'tab');
+  await createOtherClient(services, 'igel').createThread(NEW_THREAD);
+  await advanceTime(61_000);
+
+  await openCommunityTab();
+
+  expect(screen.getByText(NEW_THREAD.title)).toBeOnTheScreen();
 });
 
 test('a deleted thread shows "removed" and leaves every cached list', async () => {

@@ -11,7 +11,7 @@ interface ServerActionOptions {
   rateLimitKind?: RateLimitKind;
 }
 
-export interface ServerAction<Input = void> {
+interface ServerAction<Input> {
   run: (input: Input) => void;
   isBusy: boolean;
   errorMessage: string | undefined;

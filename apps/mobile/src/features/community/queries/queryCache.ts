@@ -15,7 +15,8 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       // `always` makes a request fail offline instead of waiting, so that no post is ever queued.
       queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, gcTime: Infinity },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // A mutation's input can be a password, so it is not retained.
+      mutations: { networkMode: 'always', gcTime: 1000 },
     },
   });
 }

@@ -6,6 +6,7 @@ import { Box } from '../../../components/Box';
 import { HelpFloatingButton } from '../../../components/HelpFloatingButton';
 import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useOptionalSession } from '../account/useOptionalSession';
 import { RoomList } from '../chat/RoomList';
 import { CommunityTitleBar } from '../components/CommunityTitleBar';
@@ -18,6 +19,7 @@ const SECTIONS = ['forum', 'chat'] as const;
 export function CommunityScreen(): ReactNode {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const { isLoaded, session } = useOptionalSession();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('forum');
   const [categoryId, setCategoryId] = useState<string>();
@@ -43,7 +45,7 @@ export function CommunityScreen(): ReactNode {
         />
       </Box>
       {isLoaded && (section === 'forum' ? forum : <RoomList isMember={memberSession !== null} />)}
-      <HelpFloatingButton />
+      {!isCompact && <HelpFloatingButton />}
     </Screen>
   );
 }

@@ -2,11 +2,14 @@ import { SIGN_IN_CODE_LENGTH } from '@leeward/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Box } from '../../../../components/Box';
 import { Button } from '../../../../components/Button';
+import { Text } from '../../../../components/Text';
 import { useServices, useStores } from '../../../../providers/contexts';
+import { TOUCH_TARGET } from '../../../../theme';
 import { ActionError } from '../../components/ActionError';
-import { hasErrorCode } from '../../hooks/useDescribeError';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { hasErrorCode } from '../../hooks/useDescribeError';
 import { useServerAction } from '../../hooks/useServerAction';
 
 import { CodeInput } from './CodeInput';
@@ -28,13 +31,22 @@ function ResendButton({ sentAtMs, sendCode }: ResendButtonProps): ReactNode {
     rateLimitKind: 'signInLimit',
   });
 
+  if (remainingS > 0) {
+    return (
+      <Box minHeight={TOUCH_TARGET.regular} justifyContent="center">
+        <Text variant="caption" textAlign="center">
+          {t('code.resendIn', { count: remainingS })}
+        </Text>
+      </Box>
+    );
+  }
+
   return (
     <>
       <Button
         variant="secondary"
         size="small"
-        label={remainingS > 0 ? t('code.resendIn', { count: remainingS }) : t('code.resend')}
-        isDisabled={remainingS > 0}
+        label={t('code.resend')}
         isBusy={resending.isBusy}
         onPress={resending.run}
       />

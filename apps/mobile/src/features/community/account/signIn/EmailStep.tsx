@@ -1,6 +1,6 @@
 import { isPlausibleEmail, normalizeEmail } from '@leeward/core';
 import { useIsFocused } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type ComponentProps, type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../components/Button';
@@ -11,6 +11,23 @@ import { useServerAction } from '../../hooks/useServerAction';
 import { PasswordField } from '../PasswordField';
 
 import { SignInStep } from './SignInStep';
+
+function EmailField(props: Omit<ComponentProps<typeof TextField>, 'label'>): ReactNode {
+  const { t } = useTranslation('account');
+  // A route beneath Help now can switch to this form, and must not raise the keyboard there.
+  const isFocused = useIsFocused();
+  return (
+    <TextField
+      label={t('email.label')}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoFocus={isFocused}
+      {...props}
+    />
+  );
+}
 
 interface EmailStepProps extends PropsWithChildren {
   email: string;
@@ -23,8 +40,6 @@ export function EmailStep({ email, onChangeEmail, sendCode, children }: EmailSte
   const { t } = useTranslation(['account', 'community']);
   const { communityApi } = useServices();
   const { session } = useStores().community;
-  // A route beneath Help now can switch to this form, and must not raise the keyboard there.
-  const isFocused = useIsFocused();
   const [usesPassword, setUsesPassword] = useState(false);
   const [password, setPassword] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -63,16 +78,10 @@ export function EmailStep({ email, onChangeEmail, sendCode, children }: EmailSte
       }
     >
       {children}
-      <TextField
-        label={t('email.label')}
+      <EmailField
         value={email}
         onChangeText={onChangeEmail}
         onSubmitEditing={submitForm}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus={isFocused}
         hint={usesPassword ? undefined : t('email.hint')}
         error={wasSubmitted && !isEmailValid ? t('community:errors.invalidEmail') : undefined}
       />
