@@ -27,7 +27,7 @@ def list_messages(
         page = Page(changed_rows[:limit], next_cursor=None)
         has_more_changes = len(changed_rows) > limit
     return {
-        **page.present(present_message),
+        **page.present_rows(present_message),
         "sequence": page.rows[-1]["sequence"] if has_more_changes else room.last_sequence,
         "hasMoreChanges": has_more_changes,
     }

@@ -28,7 +28,7 @@ class Page:
     rows: list[Row]
     next_cursor: str | None
 
-    def present(self, present_row: Callable[[Row], Row]) -> Row:
+    def present_rows(self, present_row: Callable[[Row], Row]) -> Row:
         return {"items": [present_row(row) for row in self.rows], "nextCursor": self.next_cursor}
 
 

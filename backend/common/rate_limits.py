@@ -24,7 +24,7 @@ class RateLimit:
     period: timedelta = timedelta(hours=1)
 
     @transaction.atomic
-    def consume(self, subject: str) -> None:
+    def consume_quota(self, subject: str) -> None:
         """Count one use by `subject`, or raise rate_limited. A rollback undoes the count."""
         now = timezone.now()
         window, _ = RateLimitWindow.objects.select_for_update().get_or_create(
@@ -43,8 +43,8 @@ class RateLimit:
         window.save()
 
     @transaction.atomic
-    def refund(self, subject: str) -> None:
-        """Undo the latest committed `consume` of `subject`."""
+    def release_quota(self, subject: str) -> None:
+        """Undo the latest committed `consume_quota` of `subject`."""
         windows = RateLimitWindow.objects.select_for_update().filter(key=self._build_key(subject))
         if window := windows.first():
             window.timestamps = window.timestamps[:-1]

@@ -87,7 +87,7 @@ def find_skip_reason(manifest: Manifest, content: Content) -> ImportResult | Non
 def create_feedback(
     *, client_address: str, chapter_slug: str, locale: str, helpful: bool, comment: str = ""
 ) -> None:
-    FEEDBACK_PER_CLIENT.consume(client_address)
+    FEEDBACK_PER_CLIENT.consume_quota(client_address)
     ChapterFeedback.objects.create(
         chapter_slug=chapter_slug, locale=locale, helpful=helpful, comment=comment
     )

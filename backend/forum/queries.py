@@ -24,7 +24,7 @@ def list_threads(
         threads = threads.filter(category_id=category_id)
     rows = threads.values(*THREAD_COLUMNS, excerpt=Substr("body", 1, EXCERPT_LENGTH))
     page = THREAD_PAGINATOR.fetch_page(rows, limit=limit, cursor=cursor)
-    return page.present(lambda row: present_thread(row, text_column="excerpt"))
+    return page.present_rows(lambda row: present_thread(row, text_column="excerpt"))
 
 
 def get_thread(*, viewer: User, thread_id: int) -> Row:
@@ -37,7 +37,7 @@ def list_replies(*, viewer: User, thread_id: int, limit: int, cursor: str | None
         raise Http404("No thread has this id.")
     replies = Reply.objects.filter(thread_id=thread_id).exclude(build_block_filter(viewer))
     page = REPLY_PAGINATOR.fetch_page(replies.values(*REPLY_COLUMNS), limit=limit, cursor=cursor)
-    return page.present(present_reply)
+    return page.present_rows(present_reply)
 
 
 def get_reply(*, reply_id: int) -> Row:

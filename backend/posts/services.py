@@ -42,7 +42,7 @@ def create_post(
     if muted_until := author.active_mute_end:
         raise ApiError(ErrorCode.MUTED, "The author is muted.", muted_until=muted_until)
     # Keyed by address, so that deleting and recreating the account does not reset the limit.
-    model.RATE_LIMIT.consume(author.email)
+    model.RATE_LIMIT.consume_quota(author.email)
 
     post = model(author=author, request_hash=request_hash, **values)
     insert_post(post)

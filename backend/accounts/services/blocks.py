@@ -20,7 +20,7 @@ def block_user(*, blocker: User, blocked_id: UUID) -> None:
     blocker = lock_user(blocker)
     _, is_created = blocker.blocks.get_or_create(blocked=get_object_or_404(User, id=blocked_id))
     if is_created:
-        limits.BLOCKS_PER_USER.consume(blocker.email)
+        limits.BLOCKS_PER_USER.consume_quota(blocker.email)
         notify_account_change(user_id=blocker.id)
 
 

@@ -24,7 +24,7 @@ def send_sign_in_code(*, email: str, locale: str, client_address: str) -> None:
     ]
     with transaction.atomic():
         for rate_limit, subject in quotas:
-            rate_limit.consume(subject)
+            rate_limit.consume_quota(subject)
 
     code = get_random_string(limits.CODE_LENGTH, string.digits)
     release_connection()
@@ -32,7 +32,7 @@ def send_sign_in_code(*, email: str, locale: str, client_address: str) -> None:
         send_code_mail(email=email, code=code, locale=locale)
     except ApiError:
         for rate_limit, subject in quotas:
-            rate_limit.refund(subject)
+            rate_limit.release_quota(subject)
         raise
 
     SignInCode.objects.update_or_create(
@@ -46,7 +46,7 @@ def send_sign_in_code(*, email: str, locale: str, client_address: str) -> None:
 
 
 def authenticate_with_code(*, email: str, code: str, client_address: str) -> User:
-    limits.SIGN_IN_ATTEMPTS_PER_CLIENT.consume(client_address)
+    limits.SIGN_IN_ATTEMPTS_PER_CLIENT.consume_quota(client_address)
     if not redeem_code(email=email, code=code):
         raise ApiError(ErrorCode.INVALID_CODE, "The code is wrong, expired or already used.")
     user = get_or_create_account(email=email)

@@ -9,16 +9,16 @@ from common.errors import ApiError, ErrorCode
 
 
 def authenticate_with_password(*, email: str, password: str, client_address: str) -> User:
-    limits.SIGN_IN_ATTEMPTS_PER_CLIENT.consume(client_address)
-    # Counted before the check and refunded on success, so that parallel guesses are limited too.
-    limits.WRONG_PASSWORDS_PER_ADDRESS.consume(email)
+    limits.SIGN_IN_ATTEMPTS_PER_CLIENT.consume_quota(client_address)
+    # Counted before the check and released on success, so that parallel guesses are limited too.
+    limits.WRONG_PASSWORDS_PER_ADDRESS.consume_quota(email)
     user = User.objects.filter(email=email, is_active=True).first()
     release_connection()
     # Django also runs the hasher for an unusable hash, so the duration reveals no account.
     is_correct = check_password(password, user.password if user else make_password(None))
     if user is None or not is_correct:
         raise ApiError(ErrorCode.INVALID_CREDENTIALS, "The e-mail address or password is wrong.")
-    limits.WRONG_PASSWORDS_PER_ADDRESS.refund(email)
+    limits.WRONG_PASSWORDS_PER_ADDRESS.release_quota(email)
     return user
 
 
@@ -32,7 +32,7 @@ def create_password_session_token(*, user: User) -> str:
 
 def change_password(*, user: User, password: str, session_id: str) -> None:
     """Set the password and revoke every session except `session_id`."""
-    limits.PASSWORD_CHANGES_PER_USER.consume(user.email)
+    limits.PASSWORD_CHANGES_PER_USER.consume_quota(user.email)
     release_connection()
     password_hash = make_password(password)
     with transaction.atomic():

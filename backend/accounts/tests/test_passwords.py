@@ -101,7 +101,7 @@ def test_correct_passwords_do_not_pause_the_address():
 
 def test_attempts_are_limited_per_client():
     for _ in range(99):
-        limits.SIGN_IN_ATTEMPTS_PER_CLIENT.consume("127.0.0.1")
+        limits.SIGN_IN_ATTEMPTS_PER_CLIENT.consume_quota("127.0.0.1")
 
     statuses = [send_password(f"user{index}@example.org").status_code for index in range(2)]
 

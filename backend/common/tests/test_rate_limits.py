@@ -15,18 +15,18 @@ TWO_AN_HOUR = RateLimit("calls", 2)
 def test_window_slides_instead_of_resetting(clock):
     for minutes in [0, 40, 20]:
         clock.shift(timedelta(minutes=minutes))
-        TWO_AN_HOUR.consume("subject")
+        TWO_AN_HOUR.consume_quota("subject")
 
     with pytest.raises(ApiError) as refusal:
-        TWO_AN_HOUR.consume("subject")
+        TWO_AN_HOUR.consume_quota("subject")
 
     assert refusal.value.retry_after_s == 40 * 60
 
 
 def test_periodic_task_deletes_only_expired_windows(clock):
-    TWO_AN_HOUR.consume("old")
+    TWO_AN_HOUR.consume_quota("old")
     clock.shift(timedelta(hours=1))
-    TWO_AN_HOUR.consume("recent")
+    TWO_AN_HOUR.consume_quota("recent")
 
     delete_expired_rate_limits()
 

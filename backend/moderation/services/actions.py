@@ -36,7 +36,7 @@ def auto_hide_thread(*, thread_id: int) -> None:
 
 @transaction.atomic
 def hide_post(*, moderator: User, target_type: str, target_id: int) -> None:
-    post = uphold_reports(target_type=target_type, target_id=target_id)
+    post = hide_post_and_close_reports(target_type=target_type, target_id=target_id)
     record_action(Action.HIDE, post, moderator=moderator)
 
 
@@ -61,7 +61,7 @@ def mute_author(*, moderator: User, target_type: str, target_id: int, days: int)
     requested_end = timezone.now() + timedelta(days=days)
     author.muted_until = max(requested_end, author.muted_until or requested_end)
     author.save(update_fields=["muted_until"])
-    uphold_reports(target_type=target_type, target_id=target_id)
+    hide_post_and_close_reports(target_type=target_type, target_id=target_id)
     record_action(Action.MUTE, post, moderator=moderator, mute_days=days)
     return author.muted_until
 
@@ -76,7 +76,7 @@ def set_thread_pinned(*, moderator: User, thread_id: int, pinned: bool) -> None:
     record_action(Action.PIN if pinned else Action.UNPIN, thread, moderator=moderator)
 
 
-def uphold_reports(*, target_type: str, target_id: int) -> Post:
+def hide_post_and_close_reports(*, target_type: str, target_id: int) -> Post:
     post = lock_post(MODEL_BY_TARGET_TYPE[target_type], target_id)
     hide_locked_post(post)
     close_reports(target_type=target_type, target_ids=[target_id], status=ReportStatus.ACTIONED)

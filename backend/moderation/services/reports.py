@@ -35,7 +35,7 @@ def create_report(*, reporter: User, target_type: str, target_id: int, reason: s
         raise ApiError(ErrorCode.FORBIDDEN, "Authors cannot report their own posts.")
     if post.status in {PostStatus.HIDDEN, PostStatus.DELETED}:
         raise ApiError(ErrorCode.POST_REMOVED, "The post is already removed.")
-    REPORTS_PER_USER.consume(reporter.email)
+    REPORTS_PER_USER.consume_quota(reporter.email)
 
     report = Report.objects.create(reporter=reporter, reason=reason, **target)
     escalation = {"priority": Priority.HARM} if reason == ReportReason.HARM else {}

@@ -42,7 +42,7 @@ class PostResource:
 
     def reduce_quota(self, user, *, remaining_count):
         for _ in range(self.hourly_limit - remaining_count):
-            self.model.RATE_LIMIT.consume(user.email)
+            self.model.RATE_LIMIT.consume_quota(user.email)
 
 
 def describe_threads():
