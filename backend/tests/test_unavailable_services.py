@@ -1,15 +1,35 @@
+from contextlib import contextmanager
+
 import pytest
 from django.db import OperationalError, connection, transaction
 
 from config.settings.services import build_channel_layers
 from tests.api import get_error, get_item_ids, send_in_parallel
 from tests.commands import run_management_command
-from tests.server import run_server
+from tests.deployment import wait_until
 
 PUBLISH_TASK_SCRIPT = """
 from moderation.tasks import hide_reported_thread
 hide_reported_thread.delay(1)
 """
+
+
+@pytest.fixture
+def short_timeout_client(transactional_db, settings, request):
+    settings.API_TIMEOUT_S = 0.5
+    return request.getfixturevalue("server_client")
+
+
+@contextmanager
+def lock_room_table():
+    with transaction.atomic(), connection.cursor() as cursor:
+        cursor.execute("LOCK TABLE chat_room")
+        yield
+
+
+def is_pool_idle():
+    statistics = connection.pool.get_stats()
+    return statistics["pool_available"] == statistics["pool_size"]
 
 
 def fail_queries_with(error):
@@ -36,15 +56,17 @@ def test_first_request_after_a_database_restart_succeeds(server_client):
     assert server_client.get("/health").status_code == 200
 
 
-@pytest.mark.django_db(transaction=True)
-def test_blocked_request_answers_503_after_the_timeout(settings, tmp_path):
-    settings.API_TIMEOUT_S = 0.05
-    settings.MEDIA_ROOT = tmp_path
+def test_blocked_request_answers_503_after_the_timeout(short_timeout_client):
+    with lock_room_table():
+        assert get_error(short_timeout_client.get("/rooms")) == (503, "service_unavailable")
 
-    with run_server() as client, transaction.atomic(), connection.cursor() as cursor:
-        cursor.execute("LOCK TABLE chat_room")
 
-        assert get_error(client.get("/rooms")) == (503, "service_unavailable")
+def test_timed_out_requests_return_their_connections_to_the_pool(short_timeout_client):
+    with lock_room_table():
+        send_in_parallel(short_timeout_client.get, ["/rooms"] * 20)
+    connection.close()
+
+    assert wait_until(is_pool_idle)
 
 
 @pytest.mark.django_db
