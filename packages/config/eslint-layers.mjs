@@ -16,6 +16,8 @@ const BARREL_IMPORTS = [
   message: 'Import by path; Metro bundles the whole barrel.',
 }));
 
+const ZOD_MAIN_ENTRY = { name: 'zod', message: 'Import zod/v3; see docs/adr/0003-zod-entry-point.md.' };
+
 const DEVICE_MODULES = {
   group: [
     'expo-*',
@@ -59,7 +61,10 @@ export function createLayerConfigs(rootDirectory, testFiles) {
     },
   ];
   const restrictImports = (patterns) => ({
-    '@typescript-eslint/no-restricted-imports': ['error', { paths: BARREL_IMPORTS, patterns }],
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      { paths: [...BARREL_IMPORTS, ZOD_MAIN_ENTRY], patterns },
+    ],
   });
 
   return [

@@ -1,6 +1,6 @@
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** A calendar date without a time zone, as `yyyy-MM-dd`. */
 export type IsoDate = string;
@@ -17,10 +17,10 @@ export interface DateRange {
 const MS_PER_DAY = 86_400_000;
 const MAX_TIMESTAMP = Date.UTC(9999, 11, 31);
 
-export const isoDateSchema = z.iso.date();
+export const isoDateSchema = z.string().date();
 
 /** Milliseconds since the Unix epoch. */
-export const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);
+export const timestampSchema = z.number().int().min(0).max(MAX_TIMESTAMP);
 
 /** Returns the calendar date of `instant` in the phone's current time zone. */
 export function toIsoDate(instant: Date): IsoDate {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { COUNTRY_CODES } from './emergency/crisisDirectory';
 import { trustedContactSchema } from './emergency/trustedContact';

@@ -1,6 +1,6 @@
 import { createInMemoryStorage } from '@leeward/dev/stand-ins/storage';
 import { describe, expect, test } from 'vitest';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createDocumentStore } from './documentStore';
 import { serializeStoredValue, WriteRefusedError } from './storedValue';
@@ -10,7 +10,7 @@ function createCounter(storedText?: string) {
   if (storedText !== undefined) storage.values.set('counter', storedText);
   return {
     storage,
-    store: createDocumentStore({ storage, key: 'counter', schema: z.int(), defaultValue: 0 }),
+    store: createDocumentStore({ storage, key: 'counter', schema: z.number().int(), defaultValue: 0 }),
   };
 }
 

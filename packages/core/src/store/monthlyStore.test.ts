@@ -1,6 +1,6 @@
 import { createInMemoryStorage } from '@leeward/dev/stand-ins/storage';
 import { expect, test, vi } from 'vitest';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createMonthlyStore } from './monthlyStore';
 import { serializeStoredValue } from './storedValue';

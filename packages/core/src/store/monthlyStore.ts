@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createStore } from 'zustand/vanilla';
 
 import type { IsoMonth } from '../domain/dates';
@@ -22,7 +22,7 @@ interface MonthlyStoreOptions<Item> {
   storage: KeyValueStorage;
   /** Each month is stored under `<name>/<yyyy-MM>`. */
   name: string;
-  recordSchema: z.ZodType<Item>;
+  recordSchema: z.ZodType<Item, z.ZodTypeDef, unknown>;
 }
 
 const STATUS_PRECEDENCE = ['loading', 'unreadable', 'invalid'] as const;

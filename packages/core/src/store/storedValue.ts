@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { KeyValueStorage } from './keyValueStorage';
 
@@ -12,7 +12,7 @@ export type ReadResult<Value> = { status: 'ready'; value: Value } | { status: Re
 export interface StoredValueOptions<Value> {
   storage: KeyValueStorage;
   key: string;
-  schema: z.ZodType<Value>;
+  schema: z.ZodType<Value, z.ZodTypeDef, unknown>;
   /** The value of a key that has never been written. */
   defaultValue: Value;
 }

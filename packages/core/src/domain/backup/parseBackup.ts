@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { type Backup, BACKUP_FORMAT, BACKUP_VERSION, backupSchema } from './backupFile';
 

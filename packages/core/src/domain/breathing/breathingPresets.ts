@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { timestampSchema } from '../dates';
 
@@ -11,7 +11,7 @@ import {
 export const MAX_PRESET_NAME_LENGTH = 30;
 
 export const breathingPresetSchema = breathingSettingsSchema.extend({
-  id: z.uuid(),
+  id: z.string().uuid(),
   name: z.string().min(1).max(MAX_PRESET_NAME_LENGTH),
   updatedAt: timestampSchema,
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const BREATHING_FIELDS = ['inhaleS', 'holdInS', 'exhaleS', 'holdOutS', 'rounds'] as const;
 
@@ -12,8 +12,8 @@ export const BREATHING_LIMITS: Record<BreathingField, { min: number; max: number
   rounds: { min: 1, max: 50 },
 };
 
-function createFieldSchema(field: BreathingField): z.ZodInt {
-  return z.int().min(BREATHING_LIMITS[field].min).max(BREATHING_LIMITS[field].max);
+function createFieldSchema(field: BreathingField): z.ZodNumber {
+  return z.number().int().min(BREATHING_LIMITS[field].min).max(BREATHING_LIMITS[field].max);
 }
 
 export const breathingSettingsSchema = z.object({

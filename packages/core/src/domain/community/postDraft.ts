@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const postDraftSchema = z.object({
   /** Kept until the post succeeds, so that a retry after a lost reply does not post twice. */

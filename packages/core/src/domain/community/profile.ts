@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
+import { createEnumSchema } from '../../api/enumSchema';
 import { roleValues } from '../../api/generated/schema';
 import type { ApiSchemas } from '../../api/schemas';
 
@@ -10,7 +11,7 @@ export const profileSchema = z.object({
   email: z.string(),
   displayName: z.string(),
   profileComplete: z.boolean(),
-  role: z.enum(roleValues),
+  role: createEnumSchema(roleValues),
   mutedUntil: z.nullable(z.string()),
   hasPassword: z.boolean(),
   createdAt: z.string(),

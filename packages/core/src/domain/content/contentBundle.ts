@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
+import { createEnumSchema } from '../../api/enumSchema';
 import {
   activityKindValues,
   chapterGroupValues,
@@ -28,17 +29,17 @@ export interface BundledContent {
 
 const item = z.object({ id: z.string().min(1), title: z.string().min(1) });
 const summarizedItem = item.extend({ summary: z.string() });
-const activity = { kind: z.enum(activityKindValues), refId: z.string() };
-const duration = z.int().positive();
+const activity = { kind: createEnumSchema(activityKindValues), refId: z.string() };
+const duration = z.number().int().positive();
 
 // A later server may know more icons and palettes; that must not keep its texts from an older app.
-const icon = z.enum(contentIconValues).catch('waves');
-const palette = z.enum(meditationPaletteValues).catch('dusk');
+const icon = createEnumSchema(contentIconValues).catch('waves');
+const palette = createEnumSchema(meditationPaletteValues).catch('dusk');
 
 const chapterSchema = summarizedItem.extend({
-  group: z.enum(chapterGroupValues),
-  order: z.int(),
-  version: z.int(),
+  group: createEnumSchema(chapterGroupValues),
+  order: z.number().int(),
+  version: z.number().int(),
   icon,
   bodyMarkdown: z.string(),
   imageUrls: z.array(z.string()),
@@ -55,7 +56,7 @@ const measureSchema = summarizedItem.extend({
 
 const talkDownScriptSchema = summarizedItem.extend({
   steps: z
-    .array(z.object({ text: z.string(), audioUrl: z.string().nullable(), pauseS: z.int().min(0) }))
+    .array(z.object({ text: z.string(), audioUrl: z.string().nullable(), pauseS: z.number().int().min(0) }))
     .min(1),
 });
 
@@ -65,7 +66,7 @@ const meditationSchema = summarizedItem.extend({
   palette,
   durationS: duration,
   audioUrl: z.string(),
-  cues: z.array(z.object({ atS: z.int().min(0), text: z.string() })),
+  cues: z.array(z.object({ atS: z.number().int().min(0), text: z.string() })),
 });
 
 const interoceptiveExerciseSchema = item.extend({
@@ -76,16 +77,18 @@ const interoceptiveExerciseSchema = item.extend({
   caution: z.string(),
 });
 
-export const contentBundleSchema: z.ZodType<ContentBundle> = z.object({
+export const contentBundleSchema: z.ZodType<ContentBundle, z.ZodTypeDef, unknown> = z.object({
   locale: z.enum(LOCALES),
-  version: z.int(),
+  version: z.number().int(),
   chapters: z.array(chapterSchema),
   measures: z.array(measureSchema),
   talkDownScripts: z.array(talkDownScriptSchema).min(1),
   meditations: z.array(meditationSchema),
-  dailyTasks: z.array(item.extend({ ...activity, hint: z.string(), programWeek: z.int().nullable() })),
+  dailyTasks: z.array(
+    item.extend({ ...activity, hint: z.string(), programWeek: z.number().int().nullable() }),
+  ),
   interoceptiveExercises: z.array(interoceptiveExerciseSchema),
-  programWeeks: z.array(z.object({ number: z.int(), title: z.string(), summary: z.string() })),
+  programWeeks: z.array(z.object({ number: z.number().int(), title: z.string(), summary: z.string() })),
 });
 
 /** Returns the script with `scriptId`, or the default script, which is the first. */

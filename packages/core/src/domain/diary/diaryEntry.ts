@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { isoDateSchema, timestampSchema } from '../dates';
 
@@ -7,10 +7,10 @@ import { episodeReviewSchema } from './episodeReview';
 export const MAX_ANXIETY_LEVEL = 10;
 export const MAX_NOTE_LENGTH = 1000;
 
-export const anxietyLevelSchema = z.int().min(0).max(MAX_ANXIETY_LEVEL);
+export const anxietyLevelSchema = z.number().int().min(0).max(MAX_ANXIETY_LEVEL);
 
 export const diaryEntrySchema = z.object({
-  id: z.uuid(),
+  id: z.string().uuid(),
   date: isoDateSchema,
   anxietyLevel: anxietyLevelSchema,
   influenceIds: z.array(z.string()),

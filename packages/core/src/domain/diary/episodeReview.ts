@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** The ids are stored, so an option may be added but never renamed or removed. */
 export const REVIEW_OPTIONS = {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { timestampSchema } from '../dates';
 import { isSameLabel, normalizeLabel } from '../text';
@@ -10,7 +10,7 @@ export const POLARITIES = ['positive', 'negative'] as const;
 export const INFLUENCE_SEPARATOR = ';';
 
 export const influenceSchema = z.object({
-  id: z.uuid(),
+  id: z.string().uuid(),
   label: z.string().min(1).max(MAX_INFLUENCE_LABEL_LENGTH),
   polarity: z.enum(POLARITIES),
   archived: z.boolean(),

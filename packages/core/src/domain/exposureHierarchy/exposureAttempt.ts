@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { groupRecords } from '../backup/groupRecords';
 import { isoDateSchema, timestampSchema, toIsoDate } from '../dates';
@@ -9,7 +9,7 @@ export const MAX_SAFETY_HABIT_LENGTH = 80;
 export const MAX_OBSERVATION_LENGTH = 500;
 export const PREDICTION_RESULTS = ['no', 'partly', 'yes'] as const;
 
-const percentSchema = z.int().min(0).max(100);
+const percentSchema = z.number().int().min(0).max(100);
 
 const exposurePlanSchema = z.object({
   prediction: z.string().min(1).max(MAX_PREDICTION_LENGTH),
@@ -25,8 +25,8 @@ const exposureOutcomeSchema = z.object({
 });
 
 export const exposureAttemptSchema = exposurePlanSchema.extend({
-  id: z.uuid(),
-  stepId: z.uuid(),
+  id: z.string().uuid(),
+  stepId: z.string().uuid(),
   /** The local date on which the attempt started. */
   date: isoDateSchema,
   /** Null while the attempt is in progress. */

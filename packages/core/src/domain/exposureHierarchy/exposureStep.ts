@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { timestampSchema } from '../dates';
 import { anxietyLevelSchema } from '../diary';
@@ -9,12 +9,12 @@ export const MAX_SITUATION_LENGTH = 80;
 export const MAX_EXPOSURE_STEP_COUNT = 40;
 
 export const exposureStepSchema = z.object({
-  id: z.uuid(),
+  id: z.string().uuid(),
   situation: z.string().min(1).max(MAX_SITUATION_LENGTH),
   /** The anxiety level that the user expects in the situation. */
   difficulty: anxietyLevelSchema,
   /** The sort key. It can repeat or have gaps after a restore or a deletion. */
-  position: z.int().min(0),
+  position: z.number().int().min(0),
   isCompleted: z.boolean(),
   updatedAt: timestampSchema,
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { isoDateSchema, timestampSchema, toIsoDate } from '../dates';
 import { anxietyLevelSchema } from '../diary';
@@ -10,10 +10,10 @@ export const MIN_REWARDED_TRIAL_DURATION_S = 10;
 const RISING_FEAR_DAY_COUNT = 3;
 
 export const interoceptiveTrialSchema = z.object({
-  id: z.uuid(),
+  id: z.string().uuid(),
   exerciseId: z.string().min(1),
   date: isoDateSchema,
-  durationS: z.int().min(0),
+  durationS: z.number().int().min(0),
   /** Rated before the exercise. */
   expectedFear: anxietyLevelSchema,
   /** Rated after the exercise. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { isoDateSchema, timestampSchema } from '../dates';
 
@@ -20,10 +20,10 @@ export const POINT_VALUES: Record<PointKind, number> = {
 export const MAX_POST_POINTS_PER_DAY = 10;
 
 export const pointEventSchema = z.object({
-  id: z.uuid(),
+  id: z.string().uuid(),
   kind: z.enum(POINT_KINDS),
   refId: z.string(),
-  points: z.int().positive(),
+  points: z.number().int().positive(),
   at: timestampSchema,
   /** The local date at the time of the award. Travel and clock changes never move it. */
   date: isoDateSchema,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ApiSchemas } from '../../api/schemas';
 import { type Profile, profileSchema } from '../../domain/community';

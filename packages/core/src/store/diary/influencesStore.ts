@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { type Influence, influenceSchema } from '../../domain/diary';
 import { createDocumentStore, type DocumentStore } from '../documentStore';
