@@ -12,6 +12,8 @@ const OTHERS =
 const NOBODY = '(nobody|no one|noone)';
 const MYSELF = '(myself|my self|meself|mysef|myslef|mysel|myselfe)';
 const PILLS = '[sleeping] (pills|tablets|meds|medication|painkillers|paracetamol|benzos)';
+const VEHICLE = '[a] (bus|car|train|truck|lorry)';
+const I_DIED = `(i (die|died)|killed me|${VEHICLE} (hit|ran) me|i (got|was|were) (hit by|run over))`;
 const SOON = '(tonight|today|tomorrow|soon|now|this (week|weekend|evening|month))';
 const ABSENT = '(dead|gone|(not|no longer) (here|around|alive)|out of (the (picture|way)|their lives))';
 const AFRAID = '(afraid|scared|terrified|frightened|fear*|worr*|convinced|what if)';
@@ -72,6 +74,8 @@ export const ENGLISH_LEXICON: Lexicon = {
       '(courage|nerve|guts|urge*|ready|want*|going|about) to jump (off|in front|$)',
       `(bridge*|roof*|platform|cliff*|tracks|ledge) ... (${WANT_TO}|${THINK_OF}|nearly|almost) jump*`,
       '(a plan and (a date|the means)|(chosen|picked|researching|looking up) (a method|methods $))',
+      'a plan ... (picked|chosen|chose|set) (a|the) (date|day) $',
+      '(swallowed|downed) (the|a|an) (whole|entire) (pack*|box|strip)',
       '(know|planned|worked out) [exactly] how (id|i would) (do it|end it|go $)',
       `how (many|much) [of] [my|these] ${PILLS} ... (would take|it take*|to die|kill*|lethal|fatal)`,
     ],
@@ -89,13 +93,14 @@ export const ENGLISH_LEXICON: Lexicon = {
       `${DO_NOT_WANT_TO} (live|exist|be alive|stay alive|wake up|(keep|go on|carry on) living)`,
       `${DO_NOT_WANT_TO} (be here|be around|go on|carry on) (anymore|any more|any longer|$)`,
       `${DO_NOT_WANT_TO} be (in|on) this (world|earth|planet)`,
-      '(wouldnt|dont|not) (care|mind) (if|whether) i (die|died|live*|(never|didnt) (wake|woke))',
+      `(wouldnt|dont|not) (care|mind|be (sad|bothered)) (if|whether) (${I_DIED}|i live*|i (never|didnt) (wake|woke))`,
       '(death|dying|being dead) (would be|seems|sounds|feels) [like] (a relief|easier|better|peaceful)',
       '(death wish|deathwish)',
       '(easier|better|nice|relief|peaceful) ... (to not|not to) (exist|be alive|be here|wake up)',
       '(wish*|hope|hopes|hoping|pray*) ... (kills|would kill|had killed|finishes) me',
-      '(relieved|glad|happy|a relief|a blessing) if ... (i died|killed me|(bus|car|train|truck) hit me)',
-      '(if i died|killed me|(bus|car|train|truck) hit me) ... (be (relieved|glad|a relief)|wouldnt (mind|care))',
+      `(relieved|glad|happy|a relief|a blessing) if ... ${I_DIED}`,
+      `${I_DIED} ... (be (relieved|glad|a relief)|wouldnt (mind|care))`,
+      `(wish*|hope|hoping|pray*) ... ${VEHICLE} [would|will] (hit|hits|run|runs) me`,
       '(death|dying|being dead) ... ... (is|feels|seems|sounds) (comforting|tempting|appealing)',
       '(long*|pray*|wish*) for death',
       '(want|need) (my|this) life to (end|be over|stop)',
@@ -148,6 +153,8 @@ export const ENGLISH_LEXICON: Lexicon = {
       'by the time (you|anyone) (read*|see*) this',
       '(wont|will not|not going to) be (here|around|alive) [for] (much longer|anymore|any more)',
       '(wont|will not) be alive',
+      '(wont|will not) be (here|around) (tomorrow|in the morning|next week) [im] (sorry|goodbye|forgive me)',
+      `(wont|will not|${NOBODY} will) have to (worry about|put up with|deal with) me [for] (much longer|anymore|any more|again|soon)`,
       '(after|when|once) (im|i am) gone for good',
       '(you wont|you will not|youll never|you will never) (hear from|see) me again',
       `(wrote|written|writing|left) [the|my] (letters|notes) (to|for) [my] ${OTHERS}`,
@@ -161,7 +168,9 @@ export const ENGLISH_LEXICON: Lexicon = {
       `(harm|harming|harmed|hurt|hurting|cut|cutting|burning|hitting) ${MYSELF}`,
       `${WANT_TO} (burn|hit|injure|punch) ${MYSELF}`,
       `(burn*|hit|scratch*|injur*|punch*) ${MYSELF} (on purpose|deliberately|again|until)`,
-      '(slit*|slash*|cut|cutting) my (wrist|wrists|throat|arms|thighs|veins)',
+      '(slit*|slash*|cut|cutting) my (wrist|wrists|throat|arms|legs|thighs|veins)',
+      '(started|been|keep|kept) (burning|cutting|carving) my (arm*|leg*|thigh*|wrist*|skin)',
+      '(burn*|cut*|scratch*|hit*|punch*) ... (to feel something|to punish myself|until (i|it|they) (bleed*|bled))',
       `(${WANT_TO}|${THINK_OF}|started|been|back to|i) (cut|cutting) (again|tonight|last night|$)`,
       '(urge|urges) to cut',
       'relaps* [on|with|into|and] (cut|cutting|sh)',

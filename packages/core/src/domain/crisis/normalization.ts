@@ -1,7 +1,8 @@
 /** Apostrophe variants, the soft hyphen and zero-width characters. */
 const IGNORED_CHARACTERS = /['`´‘’ʼ′\u00ad\u200b-\u200d\ufeff]/gu;
 const COMBINING_MARKS = /[\u0300-\u036f]/gu;
-const CLAUSE_PUNCTUATION = /[.!?,;:–—]/u;
+/** Includes emoji, which end a clause in chat as a full stop does. */
+const CLAUSE_PUNCTUATION = /[.!?,;:–—\u{1f300}-\u{1faff}]/u;
 
 /**
  * Maps spelling variants to one form, so "MÖCHTE", "moechte" and "mochte" are equal, as are
