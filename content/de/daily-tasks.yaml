@@ -34,7 +34,7 @@
 - id: read-fear-loop
   kind: read
   refId: fear-loop
-  title: Durchschau den Angstkreis
+  title: Versteh den Kreislauf der Angst
   hint: Kapitel · und wo du aussteigen kannst
   programWeek: 1
 
@@ -198,7 +198,7 @@
 - id: read-in-public
   kind: read
   refId: in-public
-  title: Bereite dich auf unterwegs vor
+  title: Mach dir einen Plan für unterwegs
   hint: Kapitel · man sieht weniger, als du denkst
   programWeek: 5
 
@@ -217,7 +217,7 @@
 
 - id: exposure-repeat-step
   kind: exposure
-  title: Wiederhole denselben Schritt
+  title: Wiederhole dieselbe Stufe
   hint: Angstleiter · war es wirklich nur Glück?
   programWeek: 5
 
@@ -256,7 +256,7 @@
 
 - id: exposure-next-step
   kind: exposure
-  title: Steig eine Sprosse höher
+  title: Steig eine Stufe höher
   hint: Angstleiter · der Versuch zählt
   programWeek: 6
 
@@ -289,7 +289,7 @@
 
 - id: diary-setback-plan
   kind: diary
-  title: Schreib dir für schwere Tage
+  title: Schreib eine Notiz für schwere Tage
   hint: 5 Min. · woran willst du dich erinnern?
   programWeek: 6
 

@@ -13,7 +13,7 @@
       seconds: 20
     - text: Finde zwei Gerüche. Dein Ärmel und die Luft genügen.
       seconds: 15
-    - text: Bemerke einen Geschmack, und sei er noch so schwach.
+    - text: Nimm einen Geschmack wahr, und sei er noch so schwach.
       seconds: 10
     - text: Nimm alles zusammen wahr. Was möchtest du als Nächstes tun?
       seconds: 10
@@ -53,7 +53,7 @@
       seconds: 15
     - text: Wie hoch ist sie gerade, von 0 bis 10?
       seconds: 15
-    - text: Bemerke, wo du dich dagegenstemmst. Gib dort ein kleines bisschen nach.
+    - text: Spür, wo du dich dagegenstemmst. Gib dort ein kleines bisschen nach.
       seconds: 25
     - text: Stell dir ein Boot in der Dünung vor. Es hebt sich mit dem Wasser, ganz ohne Mühe.
       seconds: 30
@@ -79,7 +79,7 @@
   steps:
     - text: Lass die Schultern sinken. Der Atem darf erst einmal bleiben, wie er ist.
       seconds: 10
-    - text: Atme durch die lockeren Lippen aus, als würdest du einen Löffel Suppe kühlen.
+    - text: Atme durch die lockeren Lippen aus, als würdest du sacht auf heiße Suppe pusten.
       seconds: 15
     - text: Lass einen kleinen, leisen Atemzug durch die Nase einströmen.
       seconds: 15
@@ -145,7 +145,7 @@
 
 - id: loosen-up
   title: Locker lassen
-  summary: Hör auf, dich zu wappnen, vom Kiefer bis zu den Knien.
+  summary: Löse die Anspannung, vom Kiefer bis zu den Knien.
   icon: feather
   steps:
     - text: Löse die Zähne voneinander und lass die Zunge locker liegen.
@@ -197,11 +197,11 @@
   summary: Richte den Scheinwerfer vom Körper auf die Welt um dich herum.
   icon: compass
   steps:
-    - text: Bemerke, wie viel deiner Aufmerksamkeit gerade beim Körper ist.
+    - text: Achte darauf, wie viel deiner Aufmerksamkeit gerade beim Körper ist.
       seconds: 10
     - text: Wähle etwas in deiner Nähe. Beschreibe es so, dass jemand es zeichnen könnte.
       seconds: 30
-    - text: Such das Entfernteste, das du sehen kannst. Fahr seinen Umriss mit den Augen nach.
+    - text: Such dir etwas, das möglichst weit weg ist. Fahr seinen Umriss mit den Augen nach.
       seconds: 25
     - text: Such dir eine Farbe aus. Wo überall kannst du sie entdecken?
       seconds: 25
@@ -237,10 +237,10 @@
 
 - id: keep-going
   title: Weitermachen
-  summary: Tu die nächste Kleinigkeit und nimm die Angst einfach mit.
+  summary: Mach den nächsten kleinen Schritt und nimm die Angst mit.
   icon: route
   steps:
-    - text: Bemerke den Drang zu flüchten. Darüber kannst du in zwei Minuten entscheiden.
+    - text: Nimm den Drang zu flüchten wahr. Darüber kannst du in zwei Minuten entscheiden.
       seconds: 15
     - text: Was hast du gerade getan, als die Angst kam?
       seconds: 15
@@ -250,7 +250,7 @@
       seconds: 30
     - text: Jetzt der Schritt danach.
       seconds: 30
-    - text: Sieh dir an, was du gerade mit der Angst geschafft hast. Kannst du noch etwas bleiben?
+    - text: Sieh dir an, was du gerade trotz der Angst geschafft hast. Kannst du noch etwas bleiben?
       seconds: 15
   practiceAdvice: >-
     Fang bei leichter Unruhe und mit einer einfachen Tätigkeit an, etwa dem Abwasch. Bleib

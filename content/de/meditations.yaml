@@ -14,7 +14,7 @@
     - atS: 33
       text: Wenn du magst, lass den Blick wandern, bis er auf etwas Angenehmem zur Ruhe kommt.
     - atS: 52
-      text: Bemerke, was dich trägt. Ein Stuhl, ein Bett, der Boden. Du musst nichts dafür tun.
+      text: Spür, was dich trägt. Ein Stuhl, ein Bett, der Boden. Du musst nichts dafür tun.
     - atS: 72
       text: "Such dir einen Ruheplatz für deine Aufmerksamkeit: die Hände, die Füße oder das Rauschen des Wassers."
     - atS: 87
@@ -50,13 +50,13 @@
     - atS: 110
       text: "Dein Kopf gibt jedem Geräusch einen Namen. Hör auch auf seine Form: hoch oder tief, stetig oder flüchtig."
     - atS: 138
-      text: Lass dein Hören weiter hinauswandern. Welches Geräusch ist am fernsten? Nimm dir eine stille halbe Minute.
+      text: Lausche nun weiter hinaus. Welches Geräusch ist am weitesten weg? Nimm dir eine stille halbe Minute.
     - atS: 178
       text: Falls dich Gedanken fortgetragen haben, macht das nichts. Das nächste Geräusch holt dich zurück.
     - atS: 197
       text: Manche Geräusche sind willkommen, andere nicht. Jedes beginnt, bleibt eine Weile und verändert sich.
     - atS: 217
-      text: Es folgt noch eine stille Weile. Lass Nahes und Fernes zugleich da sein.
+      text: Nun wird es noch einmal still. Lass Nahes und Fernes zugleich da sein.
     - atS: 258
       text: "Lauschen kannst du überall: im Bus, in der Warteschlange, nachts im Bett."
     - atS: 276
@@ -236,7 +236,7 @@
     - atS: 58
       text: Das ist dein Ufer. Ruh dich dort ein paar stille Augenblicke aus.
     - atS: 88
-      text: Wenn du bereit bist, schau, ob gerade ein leichtes Unbehagen da ist. Vielleicht feste Schultern oder unruhige Hände.
+      text: Wenn du bereit bist, schau, ob gerade ein leichtes Unbehagen da ist. Vielleicht verspannte Schultern oder unruhige Hände.
     - atS: 106
       text: Wähle etwas Kleines. Ist da nichts, brauchst du nicht zu suchen. Du kannst am Ufer bleiben.
     - atS: 128
@@ -254,7 +254,7 @@
     - atS: 304
       text: Vielleicht ist das Gefühl stärker geworden, schwächer oder gleich geblieben. Nichts davon ist falsch.
     - atS: 326
-      text: Bemerke, was außerdem da ist. Geräusche, Licht und Stellen im Körper, die sich ganz gewöhnlich anfühlen.
+      text: Nimm wahr, was außerdem da ist. Geräusche, Licht und Stellen im Körper, die sich ganz gewöhnlich anfühlen.
     - atS: 346
       text: Lass für eine letzte stille Weile all das zusammen da sein.
     - atS: 392
@@ -300,7 +300,7 @@
     - atS: 276
       text: Der Wind ist heute Nacht woanders. Die Boote sind zurück und schaukeln sacht an ihren Leinen.
     - atS: 314
-      text: Ein tiefer Mond legt eine helle Bahn über das Wasser.
+      text: Der Mond steht tief und legt eine helle Bahn über das Wasser.
     - atS: 350
       text: Kommt ein Gedanke, darf er neben den anderen Booten anlegen. Ausgeladen wird heute nichts mehr.
     - atS: 396

@@ -2,11 +2,11 @@
   title: Begleitung
   summary: Ein kleiner Schritt nach dem anderen
   steps:
-    - text: Ein kleiner Schritt nach dem anderen. Falls du fährst, halte zuerst sicher an.
+    - text: Ein kleiner Schritt nach dem anderen. Falls du am Steuer sitzt, halte zuerst sicher an.
       pauseS: 3
     - text: Brustschmerzen, neue oder ungewohnte Beschwerden? Dann wähle jetzt den Notruf.
       pauseS: 3
-    - text: Ruf auch an, wenn du ohnmächtig warst oder nicht sprechen kannst. Im Zweifel immer anrufen.
+    - text: Ruf auch an, wenn du ohnmächtig warst oder kaum sprechen kannst. Im Zweifel immer anrufen.
       pauseS: 3
     - text: Wenn es Panik ist, geht sie vorbei.
       pauseS: 4
@@ -32,7 +32,7 @@
       pauseS: 10
     - text: Angst bleibt nie ganz gleich. Beobachte, wie sie steigt und sinkt.
       pauseS: 11
-    - text: Wenn du magst, atme langsam aus. So sanft, als würdest du Tee kühlen.
+    - text: Wenn du magst, atme langsam aus. So sanft, als würdest du auf heißen Tee pusten.
       pauseS: 7
     - text: Der nächste Atemzug kommt von allein. Kleine Atemzüge genügen völlig.
       pauseS: 7
@@ -71,11 +71,11 @@
   title: Nachts
   summary: Wenn dich die Angst aus dem Schlaf reißt
   steps:
-    - text: Mit Angst aufzuwachen ist ein Schreck. Geh jetzt Schritt für Schritt vor.
+    - text: Mit Angst aufzuwachen ist ein Schreck. Jetzt kommt eins nach dem anderen.
       pauseS: 3
     - text: Brustschmerzen, neue oder ungewohnte Beschwerden? Dann wähle jetzt den Notruf.
       pauseS: 3
-    - text: Ruf auch an, wenn du ohnmächtig warst oder nicht sprechen kannst. Im Zweifel immer anrufen.
+    - text: Ruf auch an, wenn du ohnmächtig warst oder kaum sprechen kannst. Im Zweifel immer anrufen.
       pauseS: 3
     - text: Panik kann mitten im Schlaf beginnen. Wenn es Panik ist, geht sie vorbei.
       pauseS: 4
@@ -122,11 +122,11 @@
   title: Unterwegs
   summary: Kurz und unauffällig, mitten unter Menschen
   steps:
-    - text: Falls du fährst, halte sicher an. Halte zu Fuß Abstand zu Straße und Gleisen.
+    - text: Falls du am Steuer sitzt, halte sicher an. Zu Fuß bleib weg von Straße und Gleisen.
       pauseS: 3
     - text: Brustschmerzen, neue oder ungewohnte Beschwerden? Dann wähle jetzt den Notruf.
       pauseS: 3
-    - text: Das gilt auch bei Ohnmacht, Sprechproblemen oder im Zweifel. Andere können für dich anrufen.
+    - text: Auch bei Ohnmacht, wenn du kaum sprechen kannst, und im Zweifel. Andere können für dich anrufen.
       pauseS: 3
     - text: Wenn es Panik ist, geht sie vorbei. Auch hier, wo du gerade bist.
       pauseS: 4

@@ -318,7 +318,7 @@
 
 - id: everyday-diary
   kind: diary
-  title: Check in with your Diary
+  title: Check in with your diary
   hint: 1 min · good days belong there too
 
 - id: read-alternative-medicine

@@ -6,7 +6,7 @@
       pauseS: 3
     - text: Chest pain, or symptoms that are new or different? Call emergency services now.
       pauseS: 3
-    - text: Call too if you’ve fainted or can’t speak. If you’re unsure, make the call.
+    - text: Call too if you’ve fainted or can barely speak. If you’re unsure, make the call.
       pauseS: 3
     - text: If this is panic, it will pass.
       pauseS: 4
@@ -26,7 +26,7 @@
       pauseS: 7
     - text: Now see if you can watch the fear a little.
       pauseS: 8
-    - text: How strong is it, from nought to ten? Any number is all right.
+    - text: How strong is it, from zero to ten? Any number is all right.
       pauseS: 9
     - text: Your mind may be shouting “what if”. You don’t need to answer.
       pauseS: 10
@@ -75,7 +75,7 @@
       pauseS: 3
     - text: Chest pain, or symptoms that are new or different? Call emergency services now.
       pauseS: 3
-    - text: Call too if you’ve fainted or can’t speak. If you’re unsure, make the call.
+    - text: Call too if you’ve fainted or can barely speak. If you’re unsure, make the call.
       pauseS: 3
     - text: Panic can start in the middle of sleep. If this is panic, it will pass.
       pauseS: 4
@@ -89,7 +89,7 @@
       pauseS: 8
     - text: "Try saying to yourself: “I can let this pass through.”"
       pauseS: 8
-    - text: How strong is the fear, from nought to ten? Noticing it is enough.
+    - text: How strong is the fear, from zero to ten? Noticing it is enough.
       pauseS: 10
     - text: Night thoughts can sound very certain. You can look at them by daylight.
       pauseS: 10
@@ -126,11 +126,11 @@
       pauseS: 3
     - text: Chest pain, or symptoms that are new or different? Call emergency services now.
       pauseS: 3
-    - text: Call too if you’ve fainted, can’t speak or feel unsure. Anyone nearby can call for you.
+    - text: Call too if you’ve fainted, can barely speak or feel unsure. Anyone nearby can call for you.
       pauseS: 3
     - text: If this is panic, it will pass. It can pass right here.
       pauseS: 4
-    - text: Panic usually shows far less than it feels.
+    - text: Panic usually shows far less than you think.
       pauseS: 5
     - text: You don’t have to hide it or fight it.
       pauseS: 7
