@@ -5,7 +5,7 @@ const PROMPT_DELAY_MS = 100;
 
 export const browserAuthentication: AuthenticationService = {
   isAvailable: () => Promise.resolve(true),
-  authenticate: (promptMessage) =>
+  authenticate: ({ promptMessage }) =>
     new Promise((resolve) => {
       setTimeout(() => resolve(window.confirm(promptMessage) ? 'success' : 'cancelled'), PROMPT_DELAY_MS);
     }),

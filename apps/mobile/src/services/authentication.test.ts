@@ -12,10 +12,12 @@ import type { AuthenticationService } from './types';
 
 jest.mock('expo-local-authentication', () => jest.requireActual('./testing/expoLocalAuthenticationMock'));
 
+const PROMPT = { promptMessage: 'Leeward entsperren', cancelLabel: 'Abbrechen' };
+
 let authentication: AuthenticationService;
 
 async function startAuthentication() {
-  const outcome = authentication.authenticate('Unlock Leeward');
+  const outcome = authentication.authenticate(PROMPT);
   await flushPromises();
   return { outcome };
 }
@@ -45,7 +47,7 @@ describe('isAvailable', () => {
 describe('authenticate', () => {
   test('keeps the default security level and passcode fallback', async () => {
     await startAuthentication();
-    expect(authenticator.openPrompts[0]?.options).toEqual({ promptMessage: 'Unlock Leeward' });
+    expect(authenticator.openPrompts[0]?.options).toEqual(PROMPT);
   });
 
   test('resolves with success', async () => {

@@ -7,7 +7,12 @@ import {
 } from 'expo-local-authentication';
 import { Platform } from 'react-native';
 
-import type { AuthenticationOutcome, AuthenticationService, LifecycleService } from './types';
+import type {
+  AuthenticationOutcome,
+  AuthenticationPrompt,
+  AuthenticationService,
+  LifecycleService,
+} from './types';
 
 /** `hasHardwareAsync` and `isEnrolledAsync` consider biometrics only, so they miss a plain passcode. */
 async function hasPasscode(): Promise<boolean> {
@@ -31,30 +36,30 @@ async function waitUntilActive(lifecycle: LifecycleService): Promise<void> {
 }
 
 export function createAuthenticationService(lifecycle: LifecycleService): AuthenticationService {
-  let pendingPrompt: Promise<AuthenticationOutcome> | null = null;
+  let pendingOutcome: Promise<AuthenticationOutcome> | null = null;
 
-  async function showPrompt(promptMessage: string): Promise<AuthenticationOutcome> {
+  async function showPrompt(prompt: AuthenticationPrompt): Promise<AuthenticationOutcome> {
     try {
       await waitUntilActive(lifecycle);
       if (!(await hasPasscode())) return 'unavailable';
       if (Platform.OS === 'android') await cancelAuthenticate();
       // biometricsSecurityLevel keeps its default: 'strong' with passcode fallback crashes Android 9 and 10.
-      return convertToOutcome(await authenticateAsync({ promptMessage }));
+      return convertToOutcome(await authenticateAsync(prompt));
     } catch {
       return 'failed';
     } finally {
-      pendingPrompt = null;
+      pendingOutcome = null;
     }
   }
 
   return {
     // A missing passcode opens the app lock, so a failed check must not be reported as one.
     isAvailable: () => hasPasscode().catch(() => true),
-    authenticate(promptMessage) {
+    authenticate(prompt) {
       // Android's in-progress flag can stick, so a retry there cancels the earlier prompt instead of joining it.
-      if (Platform.OS === 'android') return showPrompt(promptMessage);
-      pendingPrompt ??= showPrompt(promptMessage);
-      return pendingPrompt;
+      if (Platform.OS === 'android') return showPrompt(prompt);
+      pendingOutcome ??= showPrompt(prompt);
+      return pendingOutcome;
     },
   };
 }

@@ -18,30 +18,44 @@ const PROTECTED_WINDOW = Platform.select({
   android: { hasSecureFlag: true, blurIntensity: 0 },
 });
 
-function mockKeepAwakeTags() {
+/** Like Android's module, changes the window flag only with the first and the last tag. */
+function mockKeepAwake() {
   const tags = new Set<string | undefined>();
+  const activity = { isKeptAwake: false };
   jest.mocked(activateKeepAwakeAsync).mockImplementation((tag) => {
+    if (tags.size === 0) activity.isKeptAwake = true;
     tags.add(tag);
     return Promise.resolve();
   });
   jest.mocked(deactivateKeepAwake).mockImplementation((tag) => {
-    tags.delete(tag);
+    if (tags.delete(tag) && tags.size === 0) activity.isKeptAwake = false;
     return Promise.resolve();
   });
-  return tags;
+  return activity;
 }
 
 beforeEach(resetScreenCapture);
 
 test('keeps the screen awake until the last caller releases it', () => {
-  const tags = mockKeepAwakeTags();
+  const activity = mockKeepAwake();
   const screen = createScreenService();
   const releaseFirst = screen.keepAwake();
   const releaseSecond = screen.keepAwake();
   releaseFirst();
-  expect(tags.size).toBe(1);
+  expect(activity.isKeptAwake).toBe(true);
   releaseSecond();
-  expect(tags.size).toBe(0);
+  expect(activity.isKeptAwake).toBe(false);
+});
+
+test('keeps a recreated activity awake after a release that failed without an activity', () => {
+  const activity = mockKeepAwake();
+  const screen = createScreenService();
+  const releaseScreen = screen.keepAwake();
+  activity.isKeptAwake = false;
+  jest.mocked(deactivateKeepAwake).mockRejectedValueOnce(new Error('No activity.'));
+  releaseScreen();
+  screen.keepAwake();
+  expect(activity.isKeptAwake).toBe(true);
 });
 
 test('protects the window with a full blur on iOS and FLAG_SECURE on Android', () => {

@@ -12,13 +12,7 @@ import { ignoreRejection } from './ignoreRejection';
 import type { ScreenService } from './types';
 
 const MAXIMUM_BLUR_INTENSITY = 1;
-
-function keepAwake(): () => void {
-  // Tags form a set, not a counter, so each caller needs its own.
-  const tag = createId();
-  ignoreRejection(activateKeepAwakeAsync(tag));
-  return () => ignoreRejection(deactivateKeepAwake(tag));
-}
+const KEEP_AWAKE_TAG = 'leeward';
 
 function setAppSwitcherBlur(isEnabled: boolean): void {
   ignoreRejection(
@@ -30,6 +24,21 @@ function setAppSwitcherBlur(isEnabled: boolean): void {
 
 export function createScreenService(): ScreenService {
   const secureFlagKeys: string[] = [];
+  let keepAwakeCount = 0;
+
+  /**
+   * Android keeps a tag whose activity was destroyed, and sets the window flag only when it has no tags.
+   * All callers therefore share one tag, which is removed before it is added.
+   */
+  function keepAwake(): () => void {
+    keepAwakeCount += 1;
+    ignoreRejection(deactivateKeepAwake(KEEP_AWAKE_TAG));
+    ignoreRejection(activateKeepAwakeAsync(KEEP_AWAKE_TAG));
+    return () => {
+      keepAwakeCount -= 1;
+      if (keepAwakeCount === 0) ignoreRejection(deactivateKeepAwake(KEEP_AWAKE_TAG));
+    };
+  }
 
   /** A recreated activity loses FLAG_SECURE and the module skips a key it has seen, so each call uses a new key. */
   function setSecureFlag(isEnabled: boolean): void {

@@ -78,10 +78,16 @@ export interface NetworkService {
 /** `unavailable` means that the phone has no passcode. */
 export type AuthenticationOutcome = 'success' | 'cancelled' | 'failed' | 'unavailable';
 
+export interface AuthenticationPrompt {
+  promptMessage: string;
+  /** The module's default is the English word, whatever the language of the phone. */
+  cancelLabel: string;
+}
+
 export interface AuthenticationService {
   isAvailable: () => Promise<boolean>;
   /** Asks for biometrics, with the passcode as fallback. Always resolves. */
-  authenticate: (promptMessage: string) => Promise<AuthenticationOutcome>;
+  authenticate: (prompt: AuthenticationPrompt) => Promise<AuthenticationOutcome>;
 }
 
 export interface MailService {

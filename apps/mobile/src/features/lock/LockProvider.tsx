@@ -10,7 +10,7 @@ import { type AppLock, LockContext } from '../../providers/lockContext';
 import { PrivateRouteKeysContext } from './privateRouteKeys';
 
 export function LockProvider({ children }: PropsWithChildren): ReactNode {
-  const { t } = useTranslation('lock');
+  const { t } = useTranslation(['lock', 'common']);
   const { authentication, lifecycle, screen } = useServices();
   const settingsState = useStore(useStores().settings);
   const [lockStore] = useState(() => createLockStore(() => new Date()));
@@ -34,7 +34,10 @@ export function LockProvider({ children }: PropsWithChildren): ReactNode {
   }, [status]);
 
   const authenticate: AppLock['authenticate'] = async (purpose) => {
-    const outcome = await authentication.authenticate(t(`prompts.${purpose}`));
+    const outcome = await authentication.authenticate({
+      promptMessage: t(`prompts.${purpose}`),
+      cancelLabel: t('common:cancel'),
+    });
     // Removing the phone's passcode requires that passcode, so `unavailable` is no way around the lock.
     if (outcome === 'success' || outcome === 'unavailable') lockStore.recordAuthentication();
     return outcome;

@@ -95,6 +95,17 @@ describe('unlocking', () => {
     },
   );
 
+  test('the prompt and its Cancel button are in the chosen language', async () => {
+    const settings = { ...DEFAULT_SETTINGS, appLock: true, locale: 'de' };
+    const { authentication } = await renderApp({ storedValues: { settings } });
+    const authenticate = jest.spyOn(authentication, 'authenticate');
+    await pressControl('Entsperren');
+    expect(authenticate).toHaveBeenCalledWith({
+      promptMessage: 'Leeward entsperren',
+      cancelLabel: 'Abbrechen',
+    });
+  });
+
   test('a phone whose passcode was removed unlocks with a notice', async () => {
     const { authentication } = await renderLockedApp();
     authentication.setAvailable(false);
