@@ -5,12 +5,12 @@ import {
   type DatedRecord,
   type DiaryEntry,
   type ExposureStep,
+  groupRecords,
   type Influence,
   REVIEW_OPTIONS,
   serializeStoredValue,
   toIsoMonth,
 } from '@leeward/core';
-import { groupRecords } from '@leeward/core/src/domain/backup/groupRecords';
 import { buildEntry, buildEvent } from '@leeward/core/src/store/localData/testing/testRecords';
 import { buildAttempt, buildTrial } from '@leeward/core/src/testing/recoveryRecords';
 import type { Locator } from '@playwright/test';

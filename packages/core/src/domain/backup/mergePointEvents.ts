@@ -1,6 +1,5 @@
 import { calculateAward, type PointEvent } from '../points';
-
-import { groupRecords } from './groupRecords';
+import { groupRecords } from '../records';
 
 /** Only events with the same key can limit each other. A day's posts share one limit. */
 function getLimitKey({ date, kind, refId }: PointEvent): string {

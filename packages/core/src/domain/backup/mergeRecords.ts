@@ -1,6 +1,5 @@
+import { groupRecords } from '../records';
 import { normalizeLabel } from '../text';
-
-import { groupRecords } from './groupRecords';
 
 export interface VersionedRecord {
   id: string;

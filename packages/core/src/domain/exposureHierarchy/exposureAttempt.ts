@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
-import { groupRecords } from '../backup/groupRecords';
 import { isoDateSchema, timestampSchema, toIsoDate } from '../dates';
+import { groupRecords } from '../records';
 import { memoizeByPartition, type RecordsByMonth } from '../recordsByMonth';
 
 export const MAX_PREDICTION_LENGTH = 200;

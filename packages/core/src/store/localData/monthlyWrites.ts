@@ -1,5 +1,5 @@
 import { mergeRecords, type VersionedRecord } from '../../domain/backup';
-import { groupRecords } from '../../domain/backup/groupRecords';
+import { groupRecords } from '../../domain/records';
 import { type IsoMonth, toIsoMonth } from '../../domain/dates';
 import { type DatedRecord, listRecords } from '../../domain/recordsByMonth';
 import type { MonthlyStore } from '../monthlyStore';

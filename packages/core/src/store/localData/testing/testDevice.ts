@@ -7,7 +7,7 @@ import de from '@leeward/mobile/src/content/generated/de.json';
 import en from '@leeward/mobile/src/content/generated/en.json';
 
 import { type BackupData, parseBackup } from '../../../domain/backup';
-import { groupRecords } from '../../../domain/backup/groupRecords';
+import { groupRecords } from '../../../domain/records';
 import type { BundledContent } from '../../../domain/content';
 import { toIsoMonth } from '../../../domain/dates';
 import type { DatedRecord } from '../../../domain/recordsByMonth';
