@@ -10,9 +10,9 @@ import { useState } from 'react';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import { useSaveAction } from '../../../hooks/useSaveAction';
 import { useLocale } from '../../../hooks/useSettings';
+import { waitForPaint } from '../../../hooks/waitForPaint';
 import { useServices, useStores } from '../../../providers/contexts';
 import type { PickedDocument } from '../../../services/types';
-import { waitForPaint } from '../waitForPaint';
 
 export type RestoreState =
   | { stage: 'idle' | 'checking' | 'restored' | 'refused' | 'interrupted' }
