@@ -1,4 +1,4 @@
-import type { Locale, Stores } from '@leeward/core';
+import type { Stores } from '@leeward/core';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
@@ -7,15 +7,12 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { useLocale } from '../hooks/useSettings';
 import { useStores } from '../providers/contexts';
 
-async function deleteObsoleteDownloads({ content, meditationDownloads }: Stores): Promise<void> {
-  await content.load();
+async function loadStoredContent({ content, meditationDownloads }: Stores): Promise<void> {
+  const [outcome] = await Promise.all([content.load(), meditationDownloads.load()]);
+  // An unread bundle may list a meditation that the bundled content lacks.
+  if (outcome === 'incomplete') return;
   const bundles = Object.values(content.getState().bundles);
   await meditationDownloads.deleteObsoleteFiles(bundles.flatMap(({ meditations }) => meditations));
-}
-
-async function updateContent({ content, meditationDownloads }: Stores, locale: Locale): Promise<void> {
-  await content.checkForUpdate(locale);
-  await meditationDownloads.updateDownloads(content.getState().bundles[locale].meditations);
 }
 
 /** Checks for new content at launch, on reconnecting, on returning to the app and after a language change. */
@@ -26,13 +23,13 @@ export function ContentUpdater(): null {
   const isOnline = useIsOnline();
   const isInForeground = useAppActivity() !== 'background';
 
-  // Only at launch is it certain that no player has one of these files open.
+  // Only at launch is it certain that no player has an obsolete file open.
   useEffect(() => {
-    void deleteObsoleteDownloads(stores);
+    void loadStoredContent(stores);
   }, [stores]);
 
   useEffect(() => {
-    if (isLocaleKnown && isOnline && isInForeground) void updateContent(stores, locale);
+    if (isLocaleKnown && isOnline && isInForeground) void stores.content.checkForUpdate(locale);
   }, [stores, locale, isLocaleKnown, isOnline, isInForeground]);
 
   return null;

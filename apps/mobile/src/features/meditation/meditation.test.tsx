@@ -47,6 +47,25 @@ describe('with the phone’s voice', () => {
     expect(screen.getByText('+10 points')).toBeOnTheScreen();
   });
 
+  test('ends without a vibration', async () => {
+    const { haptics } = await playForThreeSeconds();
+
+    await advanceTime(8000);
+
+    expect(haptics.playedCues).not.toContain('finish');
+  });
+
+  test('opening Help now cuts off the cue that is being spoken', async () => {
+    const { speech } = await playForThreeSeconds();
+    await advanceTime(2200);
+    expect(speech.isSpeaking()).toBe(true);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Help now' }));
+    await advanceTime(1);
+
+    expect(speech.isSpeaking()).toBe(false);
+  });
+
   test('keeps the screen awake only while playing', async () => {
     const services = await playForThreeSeconds();
     expect(services.screen.isKeptAwake()).toBe(true);
@@ -239,13 +258,37 @@ describe('downloads', () => {
     expect(await files.listFileNames('meditations')).toEqual([]);
   });
 
-  test('a download follows an update that changes the recording', async () => {
+  test('a new recording is offered, not downloaded unasked', async () => {
     const services = await downloadMeditation();
 
     await publishContent(services, { meditations: [{ ...MEDITATION, ...NARRATION }] });
     await advanceTime(1000);
-    await pressControl(/^Short.*Downloaded/);
 
-    expect(services.audio.players[0]?.source).toBe('file:///meditations/kindness_media_narrated.mp3');
+    expect(screen.getByText('New recording to download')).toBeOnTheScreen();
+    expect(services.files.downloadedUrls).toHaveLength(1);
+  });
+
+  test('a download survives a launch at which the content cache is unreadable', async () => {
+    const services = await openList({ id: 'added-by-an-editor' });
+    await pressControl('Download: Short');
+    await advanceTime(1000);
+
+    services.files.failReads((key) => key === 'content/en.json');
+    await restartApp(services);
+
+    expect(await services.files.listFileNames('meditations')).toHaveLength(1);
+  });
+
+  test('a broken stream continues offline from a download that finished meanwhile', async () => {
+    const { network, player } = await playForThreeSeconds();
+    await pressControl('Download: Short');
+    await advanceTime(1000);
+    await settleAfter(() => network.setOnline(false));
+    await settleAfter(() => player?.failPlayback());
+    expect(screen.getByText(/^This meditation is on your phone/)).toBeOnTheScreen();
+
+    await pressControl('Retry');
+
+    expect(player?.status).toEqual({ state: 'playing', positionS: 4 });
   });
 });

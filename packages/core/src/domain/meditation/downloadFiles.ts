@@ -18,23 +18,27 @@ export function listMeditationFileNames(fileNames: readonly string[], meditation
   return fileNames.filter((name) => name.startsWith(meditationId + ID_SEPARATOR));
 }
 
-export function isMeditationDownloaded(fileNames: readonly string[], meditation: MeditationAudio): boolean {
-  return fileNames.includes(getDownloadFileName(meditation));
+/**
+ * `outdated` means that only an earlier recording is stored. It no longer matches the cues, so it is not
+ * played. Its replacement can be 30 MB on a metered connection, so only the user starts that download.
+ */
+export type StoredDownloadStatus = 'none' | 'outdated' | 'finished';
+
+export function getDownloadStatus(
+  fileNames: readonly string[],
+  meditation: MeditationAudio,
+): StoredDownloadStatus {
+  if (fileNames.includes(getDownloadFileName(meditation))) return 'finished';
+  return listMeditationFileNames(fileNames, meditation.id).length > 0 ? 'outdated' : 'none';
 }
 
-/** True when only an earlier recording of `meditation` is downloaded. */
-export function isDownloadOutdated(fileNames: readonly string[], meditation: MeditationAudio): boolean {
-  const ownNames = listMeditationFileNames(fileNames, meditation.id);
-  return ownNames.length > 0 && !isMeditationDownloaded(ownNames, meditation);
-}
-
-/** An outdated file is not obsolete until it is replaced, because it marks the meditation for a new download. */
+/** An outdated file is not obsolete until it is replaced, because it is the only record of the download. */
 export function listObsoleteFileNames(
   fileNames: readonly string[],
   meditations: readonly MeditationAudio[],
 ): string[] {
   const downloadedMeditationIds = meditations
-    .filter((meditation) => isMeditationDownloaded(fileNames, meditation))
+    .filter((meditation) => getDownloadStatus(fileNames, meditation) === 'finished')
     .map(({ id }) => id);
   const usedNames = meditations.flatMap((meditation) =>
     downloadedMeditationIds.includes(meditation.id)

@@ -13,6 +13,7 @@ export const meditation: Dictionary['meditation'] = {
   loadFailedTitle: 'Audio ließ sich nicht laden',
   loadFailedBody: 'Prüf deine Verbindung und versuch es noch einmal.',
   loadOfflineBody: 'Offline kannst du nur heruntergeladene Meditationen hören.',
+  loadDownloadedBody: 'Die Meditation ist auf deinem Handy. Es geht an derselben Stelle weiter.',
   offlineTitle: 'Du bist offline',
   offlineBody: 'Gerade kannst du nur heruntergeladene Meditationen hören.',
   download: {
@@ -22,6 +23,7 @@ export const meditation: Dictionary['meditation'] = {
     running: 'Wird geladen',
     progress: '{{percent}} % geladen',
     finished: 'Heruntergeladen',
+    outdated: 'Neue Aufnahme zum Laden',
     unavailable: 'Nur mit Verbindung',
     failed: 'Der Download hat nicht geklappt. Prüf Verbindung und Speicherplatz.',
     removeTitle: 'Download entfernen?',
@@ -29,7 +31,7 @@ export const meditation: Dictionary['meditation'] = {
     confirmRemove: 'Entfernen',
   },
   summary: {
-    title: 'Diese Zeit hat dir gehört.',
+    title: 'Das war Zeit für dich.',
     body: 'Bleib noch einen Moment, wenn du magst.',
     skippedTitle: 'Hier endet die Meditation.',
     skippedBody: 'Hör sie ganz, wann immer du Zeit dafür hast.',

@@ -11,6 +11,7 @@ export const meditation = {
   loadFailedTitle: 'Couldn’t load audio',
   loadFailedBody: 'Check your connection and try again.',
   loadOfflineBody: 'You’re offline, so only downloaded meditations play.',
+  loadDownloadedBody: 'This meditation is on your phone. Retry carries on where it stopped.',
   offlineTitle: 'You’re offline',
   offlineBody: 'Only downloaded meditations play.',
   download: {
@@ -20,6 +21,7 @@ export const meditation = {
     running: 'Downloading',
     progress: 'Downloading {{percent}}%',
     finished: 'Downloaded',
+    outdated: 'New recording to download',
     unavailable: 'Needs a connection',
     failed: 'Couldn’t download. Check your connection and free space.',
     removeTitle: 'Remove this download?',

@@ -16,9 +16,14 @@ interface ContentState {
   mediaUris: Partial<Record<string, string>>;
 }
 
+type CacheLoadOutcome = 'complete' | 'incomplete';
+
 export interface ContentStore extends ReadonlyStore<ContentState> {
-  /** Replaces bundled content with a newer cached copy. Reads the cache once, and never rejects. */
-  load: () => Promise<void>;
+  /**
+   * Replaces bundled content with a newer cached copy. Reads the cache once, and never rejects. After
+   * `incomplete`, `bundles` may lack items of a cached bundle that could not be read.
+   */
+  load: () => Promise<CacheLoadOutcome>;
   /** Fetches a newer version and any missing media. A failure leaves the content as it was. Never rejects. */
   checkForUpdate: (locale: Locale) => Promise<void>;
   /** Returns to the bundled content. The caller deletes the files. */
@@ -47,7 +52,7 @@ export function createContentStore(
     setState(({ mediaUris }) => ({ mediaUris: { ...mediaUris, [mediaPath]: uri } })),
   );
   const enqueue = createTaskQueue();
-  let initialLoad: Promise<void> | undefined;
+  let initialLoad: Promise<CacheLoadOutcome> | undefined;
 
   function activateBundle(bundle: ContentBundle): void {
     setState(({ bundles }) => ({ bundles: { ...bundles, [bundle.locale]: bundle } }));
@@ -66,17 +71,17 @@ export function createContentStore(
     if (bundle) activateBundle(bundle);
   }
 
-  async function loadCache(): Promise<void> {
+  async function loadCache(): Promise<CacheLoadOutcome> {
     const results = await Promise.allSettled(LOCALES.map(loadCachedBundle));
     await mediaCache.registerStoredFiles(listRemoteMediaPaths());
     // Only at launch can no talk-down be playing an unused file. An unread bundle may still use any file.
-    if (results.every(({ status }) => status === 'fulfilled')) {
-      await mediaCache.deleteFilesExcept(listRemoteMediaPaths());
-    }
+    if (results.some(({ status }) => status === 'rejected')) return 'incomplete';
+    await mediaCache.deleteFilesExcept(listRemoteMediaPaths());
+    return 'complete';
   }
 
-  function load(): Promise<void> {
-    initialLoad ??= loadCache().catch(() => undefined);
+  function load(): Promise<CacheLoadOutcome> {
+    initialLoad ??= loadCache().catch(() => 'incomplete');
     return initialLoad;
   }
 

@@ -102,30 +102,17 @@ describe('after a content update', () => {
     expect(store.getFileUri(NARRATED)).toBeNull();
   });
 
-  test('only a downloaded meditation gets its new recording', async () => {
-    await runToCompletion(store.updateDownloads([NARRATED, OTHER]));
-
-    expect(store.getFileUri(NARRATED)).not.toBeNull();
-    expect(store.getFileUri(OTHER)).toBeNull();
-  });
-
-  test('an unchanged recording is not downloaded again', async () => {
-    await runToCompletion(store.updateDownloads([AMBIENT]));
-
-    expect(files.downloadedUrls).toHaveLength(1);
-  });
-
   test('the earlier file is kept until it has been replaced', async () => {
     await store.deleteObsoleteFiles([NARRATED]);
     expect(store.getState().fileNames).toEqual(['arriving_media_ambient.m4a']);
 
-    await runToCompletion(store.updateDownloads([NARRATED]));
+    await runToCompletion(store.startDownload(NARRATED));
     await store.deleteObsoleteFiles([NARRATED]);
     expect(store.getState().fileNames).toEqual(['arriving_media_narrated.mp3']);
   });
 
   test('a recording that the other language uses is kept', async () => {
-    await runToCompletion(store.updateDownloads([NARRATED]));
+    await runToCompletion(store.startDownload(NARRATED));
 
     await store.deleteObsoleteFiles([NARRATED, AMBIENT]);
 

@@ -2,7 +2,6 @@ import { createStore } from 'zustand/vanilla';
 
 import {
   getDownloadFileName,
-  isDownloadOutdated,
   listMeditationFileNames,
   listObsoleteFileNames,
   type MeditationAudio,
@@ -28,8 +27,6 @@ export interface MeditationDownloadsStore extends ReadonlyStore<MeditationDownlo
   startDownload: (meditation: MeditationAudio) => Promise<void>;
   /** Cancels a running download and deletes the meditation's files. */
   removeDownload: (meditationId: string) => Promise<void>;
-  /** Downloads the new recording of each downloaded meditation whose audio has changed. Never rejects. */
-  updateDownloads: (meditations: readonly MeditationAudio[]) => Promise<void>;
   /** Deletes replaced recordings and those of meditations that are not in `meditations`. Never rejects. */
   deleteObsoleteFiles: (meditations: readonly MeditationAudio[]) => Promise<void>;
   /** Cancels running downloads and forgets finished ones. The caller deletes the files. */
@@ -107,15 +104,7 @@ export function createMeditationDownloadsStore(
       cancelDownload(meditationId);
       return deleteFiles(listMeditationFileNames(getFileNames(), meditationId));
     },
-    async updateDownloads(meditations) {
-      await load();
-      const outdatedMeditations = meditations.filter((meditation) =>
-        isDownloadOutdated(getFileNames(), meditation),
-      );
-      await Promise.allSettled(outdatedMeditations.map(startDownload));
-    },
     async deleteObsoleteFiles(meditations) {
-      await load();
       await deleteFiles(listObsoleteFileNames(getFileNames(), meditations)).catch(() => undefined);
     },
     reset() {

@@ -50,7 +50,7 @@ export function DownloadButton({ meditation }: { meditation: Meditation }): Reac
       </PressableBox>
     );
   }
-  if (download.status === 'none') {
+  if (download.status !== 'finished') {
     return (
       <IconButton
         icon={Download}

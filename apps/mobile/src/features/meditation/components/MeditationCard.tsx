@@ -1,6 +1,7 @@
 import { type Meditation, roundToMinutes } from '@leeward/core';
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,19 +12,21 @@ import { Row } from '../../../components/Row';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { useIsCompact } from '../../../hooks/useIsCompact';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { MAX_FONT_SCALE } from '../../../theme';
 import { useAvailabilityTag } from '../hooks/useAvailabilityTag';
+import { useDownloadState } from '../hooks/useDownloadState';
 
 import { MeditationArtwork } from './artwork/MeditationArtwork';
 import { DownloadButton } from './DownloadButton';
-
-/** Keeps the title on the dark water, where it has enough contrast. */
-const MAX_TITLE_SCALE = 1.6;
 
 export function MeditationCard({ meditation }: { meditation: Meditation }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCompact = useIsCompact();
   const availability = useAvailabilityTag(meditation);
+  const download = useDownloadState(meditation);
+  const isPlayable = useIsOnline() || download.status === 'finished';
   const { id, title, summary, narrator, durationS, palette } = meditation;
   const details = `${t('minutes', { count: roundToMinutes(durationS) })} · ${narrator}`;
 
@@ -44,12 +47,17 @@ export function MeditationCard({ meditation }: { meditation: Meditation }): Reac
               variant={isCompact ? 'cardTitle' : 'heading'}
               color="onPrimary"
               flex={1}
-              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              // Keeps the title on the dark water, where it has enough contrast.
+              maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
             >
               {title}
             </Text>
-            <Box padding="m" borderRadius="full" backgroundColor="inverse">
-              <Icon icon={Play} color="onInverse" size={16} isFilled />
+            <Box padding="m" borderRadius="full" backgroundColor={isPlayable ? 'inverse' : 'gradientShade'}>
+              {isPlayable ? (
+                <Icon icon={Play} color="onInverse" size={16} isFilled />
+              ) : (
+                <Icon icon={WifiOff} color="onPrimary" size={16} />
+              )}
             </Box>
           </Row>
         </Box>

@@ -57,7 +57,11 @@ export function MeditationPlayer({ meditation, locale, onRestart }: MeditationPl
             {guidance.narratorLabel}
           </Text>
         </Box>
-        {hasFailed ? <LoadFailure onRetry={controls.loadAudio} /> : <Caption text={guidance.caption} />}
+        {hasFailed ? (
+          <LoadFailure meditation={meditation} onRetry={controls.loadAudio} />
+        ) : (
+          <Caption text={guidance.caption} />
+        )}
       </ScrollBody>
       {!hasFailed && (
         <PlayerControls meditation={meditation} session={session} controls={controls} guidance={guidance} />

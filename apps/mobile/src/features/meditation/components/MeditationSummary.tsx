@@ -23,6 +23,8 @@ export function MeditationSummary({ meditation, session, onRestart }: Meditation
       message={t(isComplete ? 'body' : 'skippedBody')}
       activity={isComplete ? { kind: 'meditate', refId: meditation.id } : null}
       isAcute={false}
+      // The listener may have fallen asleep.
+      hasHapticCue={false}
       restartLabel={t('again')}
       onRestart={onRestart}
     >

@@ -39,7 +39,7 @@ export function PlayerControls({ meditation, session, controls, guidance }: Play
         />
         <TransportControls session={session} controls={controls} />
         <Box width={TOUCH_TARGET.large}>
-          {!meditation.narrated && <MuteButton isMuted={guidance.isMuted} onPress={guidance.toggleVoice} />}
+          {!meditation.narrated && <MuteButton isMuted={guidance.isMuted} onPress={guidance.toggleMute} />}
         </Box>
       </Row>
     </Box>

@@ -18,5 +18,6 @@ export function useAvailabilityTag(meditation: Meditation): { label: string; ton
     return { label, tone: 'primary' };
   }
   if (download.status === 'finished') return { label: t('finished'), tone: 'positive' };
-  return isOnline ? null : { label: t('unavailable'), tone: 'negative' };
+  if (!isOnline) return { label: t('unavailable'), tone: 'negative' };
+  return download.status === 'outdated' ? { label: t('outdated'), tone: 'info' } : null;
 }

@@ -1,17 +1,14 @@
-import { isMeditationDownloaded, type Meditation } from '@leeward/core';
+import { getDownloadStatus, type Meditation, type StoredDownloadStatus } from '@leeward/core';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../../providers/contexts';
 
 /** `fraction` is null when the size of the file is unknown. */
-type DownloadState = { status: 'none' | 'finished' } | { status: 'running'; fraction: number | null };
+type DownloadState = { status: StoredDownloadStatus } | { status: 'running'; fraction: number | null };
 
 export function useDownloadState(meditation: Meditation): DownloadState {
   const { meditationDownloads } = useStores();
   const fraction = useStore(meditationDownloads, ({ fractionsById }) => fractionsById[meditation.id]);
-  const isFinished = useStore(meditationDownloads, ({ fileNames }) =>
-    isMeditationDownloaded(fileNames, meditation),
-  );
-  if (fraction !== undefined) return { status: 'running', fraction };
-  return { status: isFinished ? 'finished' : 'none' };
+  const status = useStore(meditationDownloads, ({ fileNames }) => getDownloadStatus(fileNames, meditation));
+  return fraction === undefined ? { status } : { status: 'running', fraction };
 }

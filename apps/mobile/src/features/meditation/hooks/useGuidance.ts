@@ -2,7 +2,7 @@ import { findCurrentCue, type ListeningSession, type Locale, type Meditation } f
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSettings } from '../../../hooks/useSettings';
+import { useMuteToggle } from '../../../hooks/useMuteToggle';
 import { useSpokenLine } from '../../../hooks/useSpokenLine';
 
 export interface Guidance {
@@ -12,14 +12,13 @@ export interface Guidance {
   areCaptionsShown: boolean;
   isMuted: boolean;
   toggleCaptions: () => void;
-  toggleVoice: () => void;
+  toggleMute: () => void;
 }
 
 /** Follows the cues of `meditation` as captions, and in the phone's voice unless the recording is narrated. */
 export function useGuidance(meditation: Meditation, session: ListeningSession, locale: Locale): Guidance {
   const { t } = useTranslation('meditation');
-  const { voice } = useSettings();
-  const [isMuted, setIsMuted] = useState(!voice && !meditation.narrated);
+  const [isMuted, toggleMute] = useMuteToggle();
   const [areCaptionsShown, setAreCaptionsShown] = useState(true);
   const cue = findCurrentCue(meditation.cues, session.positionS);
   const spokenCue = session.isPlaying && !meditation.narrated ? cue : undefined;
@@ -28,10 +27,10 @@ export function useGuidance(meditation: Meditation, session: ListeningSession, l
 
   return {
     caption: areCaptionsShown ? (cue?.text ?? meditation.summary) : '',
-    narratorLabel: isMuted ? t('voiceOff') : unmutedLabel,
+    narratorLabel: isMuted && !meditation.narrated ? t('voiceOff') : unmutedLabel,
     areCaptionsShown,
     isMuted,
     toggleCaptions: () => setAreCaptionsShown(!areCaptionsShown),
-    toggleVoice: () => setIsMuted(!isMuted),
+    toggleMute,
   };
 }
