@@ -65,6 +65,16 @@ test('stays silent when the voice is off in Settings', async () => {
   expect(speech.spokenTexts).toEqual([]);
 });
 
+test('stays muted when it is restarted', async () => {
+  const { speech } = await startPractice();
+  await pressControl('Turn the voice off');
+  await pressControl('Close');
+
+  await pressControl('Go through it again');
+
+  expect(speech.spokenTexts).toHaveLength(1);
+});
+
 test('shows the caution when started from Help now', async () => {
   await renderApp();
   await pressControl(/^Help now/);

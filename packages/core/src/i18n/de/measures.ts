@@ -2,7 +2,7 @@ import type { Dictionary } from '../dictionary';
 
 export const measures: Dictionary['measures'] = {
   bannerTitle: 'Übe an ruhigen Tagen',
-  bannerBody: 'Techniken mit Herz findest du auch in der Soforthilfe.',
+  bannerBody: 'Mit dem Herz merkst du dir Techniken für die Soforthilfe.',
   favourite: 'Merken: {{title}}',
   favouriteAdded: 'Für die Soforthilfe gemerkt',
   favouriteRemoved: 'Nicht mehr gemerkt',

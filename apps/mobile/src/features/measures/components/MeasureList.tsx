@@ -7,7 +7,7 @@ import { StatusView } from '../../../components/StatusView';
 import { StorageNotice } from '../../../components/StorageNotice';
 import { useContent } from '../../../content/useContent';
 import { useStores } from '../../../providers/contexts';
-import { getDecorativeTone } from '../../../theme';
+import { getDecorativeTone, GRADIENTS } from '../../../theme';
 
 import { MeasureCard } from './MeasureCard';
 
@@ -24,6 +24,7 @@ export function MeasureList(): ReactNode {
           title={t('bannerTitle')}
           titleVariant="heading"
           subtitle={t('bannerBody')}
+          gradient={GRADIENTS.ocean}
           minHeight={140}
           paddingBottom="xxl"
         />

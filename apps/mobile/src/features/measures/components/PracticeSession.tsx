@@ -14,7 +14,6 @@ import { StepControls } from '../../../components/StepControls';
 import { StepText } from '../../../components/StepText';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useSessionTimer } from '../../../hooks/useSessionTimer';
-import { useSettings } from '../../../hooks/useSettings';
 import { useSpokenLine } from '../../../hooks/useSpokenLine';
 
 import { PracticeCaution } from './PracticeCaution';
@@ -25,15 +24,16 @@ interface PracticeSessionProps {
   measure: Measure;
   locale: Locale;
   isAcute: boolean;
+  isMuted: boolean;
+  onToggleMute: () => void;
   onRestart: () => void;
 }
 
-export function PracticeSession({ measure, locale, isAcute, onRestart }: PracticeSessionProps): ReactNode {
+export function PracticeSession(props: PracticeSessionProps): ReactNode {
+  const { measure, locale, isAcute, isMuted, onToggleMute, onRestart } = props;
   const { t } = useTranslation(['common', 'emergency']);
   const navigation = useNavigation();
   const isCompact = useIsCompact();
-  const { voice } = useSettings();
-  const [isMuted, setIsMuted] = useState(!voice);
   const [skippedS, setSkippedS] = useState(0);
   const [{ status, elapsedS }, timer] = useSessionTimer(getTimelineDurationS(measure.steps));
   const position = status === 'done' ? null : findTimelinePosition(measure.steps, elapsedS);
@@ -72,7 +72,7 @@ export function PracticeSession({ measure, locale, isAcute, onRestart }: Practic
           {isCompact && countdown}
         </Row>
       }
-      headerAction={<MuteButton isMuted={isMuted} onPress={() => setIsMuted(!isMuted)} />}
+      headerAction={<MuteButton isMuted={isMuted} onPress={onToggleMute} />}
     >
       {isAcute && measure.caution !== '' && <PracticeCaution caution={measure.caution} />}
       <StepText text={step.text} />
