@@ -9,9 +9,6 @@ import { FONTS } from '../../../theme';
 
 import { ChapterIllustration } from './ChapterIllustration';
 
-/** Above the usual limit for headings, which would leave them smaller than the enlarged body text. */
-export const MAX_HEADING_SCALE = 1.6;
-
 const renderHeading: RenderFunction = ({ key }, children) => (
   <Box key={key} marginTop="m">
     {children}
@@ -51,12 +48,7 @@ const renderTextGroup: RenderFunction = ({ key }, children, ancestors) => {
   const heading = ancestors.find(({ type }) => type.startsWith('heading'));
   if (heading) {
     return (
-      <Text
-        key={key}
-        role="heading"
-        maxFontSizeMultiplier={MAX_HEADING_SCALE}
-        variant={heading.type === 'heading2' ? 'heading' : 'cardTitle'}
-      >
+      <Text key={key} role="heading" variant={heading.type === 'heading2' ? 'heading' : 'cardTitle'}>
         {children}
       </Text>
     );

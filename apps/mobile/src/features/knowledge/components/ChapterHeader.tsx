@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Box } from '../../../components/Box';
 import { Text } from '../../../components/Text';
-
-import { MAX_HEADING_SCALE } from './ChapterBody';
+import { MAX_FONT_SCALE } from '../../../theme';
 
 export const ChapterHeader = memo(function ChapterHeader({ chapter }: { chapter: Chapter }): ReactNode {
   const { t } = useTranslation(['knowledge', 'common']);
@@ -13,7 +12,7 @@ export const ChapterHeader = memo(function ChapterHeader({ chapter }: { chapter:
   return (
     <Box gap="s">
       <Text variant="overline">{`${t(`groups.${chapter.group}`)} · ${duration}`}</Text>
-      <Text role="heading" maxFontSizeMultiplier={MAX_HEADING_SCALE} variant="title">
+      <Text role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE.heading} variant="title">
         {chapter.title}
       </Text>
       <Text variant="label" color="textMuted">

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { DiscardSheet } from '../../../components/DiscardSheet';
+import { FieldError } from '../../../components/FieldError';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
@@ -41,10 +42,10 @@ export function FeedbackSheet({ chapterId, isHelpful, onSent, onClose }: Feedbac
         maxHeight={160}
         maxLength={MAX_FEEDBACK_LENGTH}
         value={comment}
-        error={failure ? t(failure) : undefined}
         onChangeText={setComment}
       />
       <Text variant="caption">{t('privacy')}</Text>
+      {failure && <FieldError message={t(failure)} />}
       <Button
         label={t('send')}
         isBusy={isSending}
