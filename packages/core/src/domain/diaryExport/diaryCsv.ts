@@ -5,21 +5,25 @@ import { type DiaryEntry, type Influence, INFLUENCE_SEPARATOR, type Polarity, so
 
 const COLUMNS = ['date', 'anxiety_level', 'positive_influences', 'negative_influences', 'episode', 'note'];
 
-/** Covers leading whitespace, which an import may trim, and the full-width forms of the four signs. */
-const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]/;
+/**
+ * Matches each position at which a formula could start a cell. A spreadsheet whose delimiter is ";"
+ * (the German default) or a tab ignores the quotes, and starts a cell after that delimiter and after
+ * each line break. Covers spaces and quotes that an import may trim, and the full-width signs.
+ */
+const FORMULA_START_PATTERN = /(^|[\r\n;\t])(?=[ "]*[=+\-@＝＋－＠])/g;
 
 /** Spreadsheets may also split an unquoted field at these characters. */
 const ALTERNATIVE_DELIMITER_PATTERN = /[;\t]/;
 
-/** Papa Parse's `escapeFormulae` checks whole fields, and would miss the later labels of a list. */
-function escapeFormula(text: string): string {
-  return FORMULA_PATTERN.test(text) ? `'${text}` : text;
+/** Papa Parse's `escapeFormulae` checks only the start of a field. */
+function escapeFormulas(text: string): string {
+  return text.replace(FORMULA_START_PATTERN, "$1'");
 }
 
 function joinLabels(entry: DiaryEntry, influences: readonly Influence[], polarity: Polarity): string {
   return influences
     .filter((influence) => influence.polarity === polarity && entry.influenceIds.includes(influence.id))
-    .map(({ label }) => escapeFormula(label))
+    .map(({ label }) => escapeFormulas(label))
     .join(INFLUENCE_SEPARATOR);
 }
 
@@ -31,7 +35,7 @@ export function createDiaryCsv(entries: readonly DiaryEntry[], influences: reado
     joinLabels(entry, influences, 'positive'),
     joinLabels(entry, influences, 'negative'),
     String(entry.episode),
-    escapeFormula(entry.note),
+    escapeFormulas(entry.note),
   ]);
   const csv = Papa.unparse([COLUMNS, ...rows], {
     quotes: (field: string) => ALTERNATIVE_DELIMITER_PATTERN.test(field),
