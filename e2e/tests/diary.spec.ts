@@ -6,7 +6,7 @@ import type { Page } from '@playwright/test';
 
 import { test, TODAY } from '../support/diary';
 import { expect } from '../support/fixtures';
-import { tapSlider } from '../support/slider';
+import { swipeFromSliderCenter, tapSlider } from '../support/slider';
 
 /** The browser has no mail account, and its share sheet is a download. */
 async function exportDiary(page: Page) {
@@ -97,6 +97,24 @@ test('one tap on the scale selects each level', async ({ page, openDiary }) => {
     await tapSlider(slider, level / 10);
     await expect(slider).toHaveAttribute('aria-valuetext', new RegExp(`^${level},`));
   }
+});
+
+test('a horizontal drag on the scale selects the level at which it ends', async ({ page, openDiary }) => {
+  await openDiary();
+  const slider = page.getByRole('slider');
+
+  await swipeFromSliderCenter(slider, { x: 90, y: 3 });
+
+  await expect(slider).toHaveAttribute('aria-valuetext', /^8,/);
+});
+
+test('a vertical swipe that starts on the scale selects no level', async ({ page, openDiary }) => {
+  await openDiary();
+  const slider = page.getByRole('slider');
+
+  await swipeFromSliderCenter(slider, { x: 6, y: -90 });
+
+  await expect(slider).toHaveAttribute('aria-valuetext', 'Tap the scale');
 });
 
 test('the date sheet stays open until the day of the month changes', async ({

@@ -1,8 +1,9 @@
 import { MAX_ANXIETY_LEVEL } from '@leeward/core';
-import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { type AccessibilityActionEvent, StyleSheet } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
+import { useSliderGesture } from '../hooks/useSliderGesture';
 import { useServices } from '../providers/contexts';
 import { TOUCH_TARGET } from '../theme';
 
@@ -11,6 +12,8 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 const THUMB_SIZE = 30;
+/** The distance from either edge of the slider to the end of its scale. */
+export const SCALE_INSET = THUMB_SIZE / 2;
 const TRACK_HEIGHT = 10;
 const TICK_INTERVAL_COUNT = 10;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -63,7 +66,10 @@ function SliderTrack({ fraction }: { fraction: number | null }): ReactNode {
   );
 }
 
-/** A labelled scale that takes a tap or a drag. The native slider handles touches, above a drawn track. */
+/**
+ * A labelled scale that takes a tap or a drag. It does not use the native slider, which on iOS ignores
+ * the position of a tap on its thumb and maps other taps without the inset, selecting 1 at the mark for 0.
+ */
 export function LevelSlider({
   label,
   description,
@@ -85,6 +91,8 @@ export function LevelSlider({
     onChange(nextValue);
   }
 
+  const [gesture, onLayout] = useSliderGesture(SCALE_INSET, (fraction) => selectValue(fraction * maximum));
+
   function adjustValue({ nativeEvent }: AccessibilityActionEvent): void {
     selectValue((value ?? 0) + (nativeEvent.actionName === 'increment' ? step : -step));
   }
@@ -96,44 +104,28 @@ export function LevelSlider({
           <Text variant="cardTitle">{label}</Text>
           {description !== undefined && <Text variant="caption">{description}</Text>}
         </Box>
-        <Text
-          aria-hidden
-          variant="title"
-          color={valueText ? 'primaryText' : 'textMuted'}
-          style={styles.value}
-        >
-          {valueText ?? '–'}
+        <Text aria-hidden variant="title" color="primaryText" style={styles.value}>
+          {valueText}
         </Text>
       </Row>
-      <Box
-        accessible
-        // `role="slider"` does not set the adjustable trait on iOS.
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={maximum}
-        aria-valuenow={value ?? 0}
-        aria-valuetext={[valueText, description].filter(Boolean).join(', ')}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={adjustValue}
-      >
-        <SliderTrack fraction={value === null ? null : value / maximum} />
-        <Box aria-hidden style={styles.touchLayer}>
-          <Slider
-            tapToSeek
-            value={value ?? 0}
-            maximumValue={maximum}
-            step={step}
-            onValueChange={selectValue}
-            // Choosing 0 on an unset scale does not change the native value, so only this event fires.
-            onSlidingComplete={selectValue}
-            minimumTrackTintColor="transparent"
-            maximumTrackTintColor="transparent"
-            thumbTintColor="transparent"
-            style={styles.slider}
-          />
+      <GestureDetector gesture={gesture}>
+        <Box
+          accessible
+          // `role="slider"` does not set the adjustable trait on iOS.
+          accessibilityRole="adjustable"
+          aria-label={label}
+          aria-valuemin={0}
+          aria-valuemax={maximum}
+          aria-valuenow={value ?? 0}
+          aria-valuetext={[valueText, description].filter(Boolean).join(', ')}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={adjustValue}
+          onLayout={onLayout}
+          height={TOUCH_TARGET.regular}
+        >
+          <SliderTrack fraction={value === null ? null : value / maximum} />
         </Box>
-      </Box>
+      </GestureDetector>
       <Row justifyContent="space-between" alignItems="flex-start">
         <Text variant="caption" flexShrink={1}>
           {minimumLabel}
@@ -147,12 +139,9 @@ export function LevelSlider({
 }
 
 const styles = StyleSheet.create({
-  value: { minWidth: TOUCH_TARGET.regular, fontSize: 40, lineHeight: 46, textAlign: 'right' },
-  trackArea: { position: 'absolute', top: 0, bottom: 0, left: THUMB_SIZE / 2, right: THUMB_SIZE / 2 },
+  // The minimum size keeps the track in position when the first value appears.
+  value: { minWidth: TOUCH_TARGET.regular, minHeight: 46, fontSize: 40, lineHeight: 46, textAlign: 'right' },
+  trackArea: { position: 'absolute', top: 0, bottom: 0, left: SCALE_INSET, right: SCALE_INSET },
   track: { height: TRACK_HEIGHT, marginHorizontal: -TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2 },
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE, marginLeft: -THUMB_SIZE / 2, borderWidth: 3 },
-  // iOS sends no touches to a view whose opacity is below 0.01.
-  touchLayer: { opacity: 0.02, overflow: 'hidden' },
-  // The native view keeps its intrinsic height, about 18 dp on Android; scaling makes it fill the target.
-  slider: { height: TOUCH_TARGET.regular, transform: [{ scaleY: 3 }] },
 });
