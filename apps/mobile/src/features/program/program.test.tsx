@@ -58,6 +58,17 @@ test('shows no task while part of the history is unreadable', async () => {
   expect(screen.queryByText(/Today’s task/)).not.toBeOnTheScreen();
 });
 
+test('the Courage section reports an unreadable history in place of the programme', async () => {
+  const services = createInMemoryServices();
+  services.storage.failReads((key) => key === 'taskSchedule');
+  await renderApp({ services });
+
+  await pressControl('Practice', 'tab');
+  await pressControl('Courage', 'tab');
+
+  expect(screen.getByText('Some of your data couldn’t be loaded')).toBeOnTheScreen();
+});
+
 test('suggests professional help when attacks have not become rarer', async () => {
   const attacks = [1, 2].map((index) => buildEntry(index, { episode: true }));
   await renderApp({

@@ -35,9 +35,9 @@ export const interoceptiveExposure: Dictionary['interoceptiveExposure'] = {
     advice: 'Probiere jede Übung aus. Wiederhole, was deinen Attacken ähnelt.',
     title: 'Übungen',
     order: 'Die sanfteste zuerst',
-    history_one: '{{count}} Runde · Ähnlichkeit {{similarity}} von 10',
-    history_other: '{{count}} Runden · Ähnlichkeit {{similarity}} von 10',
-    dailyTasks: 'Auch als Aufgabe des Tages',
+    history_one: '{{count}} Runde · Ähnlichkeit {{similarity}}/10',
+    history_other: '{{count}} Runden · Ähnlichkeit {{similarity}}/10',
+    dailyTasks: 'Auch als Tagesaufgabe',
     dailyTasksHint: 'Ab und zu, später im Programm',
   },
   preparation: {

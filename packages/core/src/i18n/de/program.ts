@@ -7,7 +7,7 @@ export const program: Dictionary['program'] = {
   todayTaskDone: 'Für heute erledigt',
   nextTaskTomorrow: 'Morgen kommt die nächste Aufgabe',
   taskAward: 'Tagesaufgabe +{{points}}',
-  weekProgress: 'Woche {{week}} von {{total}}',
+  weekProgress: 'Woche {{week}} von\u00a0{{total}}',
   week: 'Woche {{week}}',
   taskProgress: '{{done}} von {{total}} erledigt',
   finishedOverline: 'Programm geschafft',

@@ -65,8 +65,8 @@ export const exposureHierarchy = {
     chartDescription:
       'Chart of how likely your prediction felt: {{first}}% before the first attempt, {{last}}% after the latest.',
     start: 'Start',
-    evidence_one: 'What you feared stayed away in {{unfulfilled}} of {{count}} attempt.',
-    evidence_other: 'What you feared stayed away in {{unfulfilled}} of {{count}} attempts.',
+    evidence_one: 'What you feared didn’t happen in {{unfulfilled}} of {{count}} attempt.',
+    evidence_other: 'What you feared didn’t happen in {{unfulfilled}} of {{count}} attempts.',
     completedTitle: 'I’ve won this back',
     completedHint: 'Move on once you no longer believe the prediction, even if nerves remain.',
     attemptsTitle: 'Attempts',
@@ -92,7 +92,7 @@ export const exposureHierarchy = {
     maximum: 'Certain',
     habit: 'A safety habit to leave out',
     habitPlaceholder: 'Optional',
-    habitHint: 'Prescribed medicine and inhalers always stay.',
+    habitHint: 'Prescribed medicine and inhalers always stay with you.',
     start: 'Start attempt',
   },
   habits: {
@@ -106,6 +106,7 @@ export const exposureHierarchy = {
     title: 'Go and find out',
     body: 'Stay long enough to test your prediction. You can close the app; this attempt will wait for you.',
     prediction: 'Your prediction',
+    habitToOmit: 'Leave out: {{habit}}',
     finish: 'Record what happened',
     discard: 'I didn’t go',
     discardTitle: 'Remove this attempt?',

@@ -41,7 +41,7 @@ export function ActiveAttempt({ step, attempt, onFinish }: ActiveAttemptProps): 
       <ScrollBody>
         <PredictionCard attempt={attempt}>
           {attempt.omittedSafetyHabit !== '' && (
-            <Text variant="caption">{t('step.omitted', { habit: attempt.omittedSafetyHabit })}</Text>
+            <Text variant="caption">{t('active.habitToOmit', { habit: attempt.omittedSafetyHabit })}</Text>
           )}
         </PredictionCard>
         <StatusView icon={Footprints} title={t('active.title')} message={t('active.body')}>

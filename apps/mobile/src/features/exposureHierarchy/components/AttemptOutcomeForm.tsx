@@ -22,6 +22,7 @@ import { ScrollBody } from '../../../components/ScrollBody';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { useRecordActivity } from '../../../hooks/useRecordActivity';
+import { useRevealLastField } from '../../../hooks/useRevealLastField';
 import { useSaveAction } from '../../../hooks/useSaveAction';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useStores } from '../../../providers/contexts';
@@ -35,6 +36,7 @@ export function AttemptOutcomeForm({ attempt }: { attempt: ExposureAttempt }): R
   const stores = useStores();
   const recordActivity = useRecordActivity();
   const scrollRef = useRef<ScrollView>(null);
+  const [observationRef, scrollProps] = useRevealLastField(scrollRef);
   const [result, setResult] = useState<ExposureOutcome['result'] | null>(null);
   const [beliefAfterPercent, setBeliefAfterPercent] = useState<number | null>(null);
   const [observation, setObservation] = useState('');
@@ -61,7 +63,7 @@ export function AttemptOutcomeForm({ attempt }: { attempt: ExposureAttempt }): R
   return (
     <Screen>
       <NavigationBar title={t('outcome.title')} />
-      <ScrollBody ref={scrollRef}>
+      <ScrollBody ref={scrollRef} {...scrollProps}>
         <PredictionCard attempt={attempt} />
         <Text variant="bodyStrong">{t('outcome.result')}</Text>
         <ChipGroup>
@@ -84,6 +86,7 @@ export function AttemptOutcomeForm({ attempt }: { attempt: ExposureAttempt }): R
           isSubmitted={isSubmitted}
         />
         <TextField
+          ref={observationRef}
           multiline
           label={t('outcome.observation')}
           placeholder={t('outcome.observationPlaceholder')}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
+import { GRADIENTS } from '../../../theme';
 
 import { AttemptButton } from './AttemptButton';
 
@@ -12,6 +13,7 @@ export function CurrentStepBanner({ progress }: { progress: StepProgress | undef
   if (!progress) {
     return (
       <Banner
+        gradient={GRADIENTS.ocean}
         titleVariant="heading"
         title={t('ladder.allCompletedTitle')}
         subtitle={t('ladder.allCompletedBody')}
@@ -21,6 +23,7 @@ export function CurrentStepBanner({ progress }: { progress: StepProgress | undef
   }
   return (
     <Banner
+      gradient={GRADIENTS.ocean}
       titleVariant="heading"
       overline={t(progress.activeAttempt ? 'inProgress' : 'ladder.nextStep')}
       title={progress.step.situation}

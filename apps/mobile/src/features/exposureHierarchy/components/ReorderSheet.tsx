@@ -10,7 +10,7 @@ import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
-import { useSaveAction } from '../../../hooks/useSaveAction';
+import { useSaveChange } from '../../../hooks/useSaveChange';
 import { useStores } from '../../../providers/contexts';
 
 const ARROW_STYLE = { color: 'primaryText', backgroundColor: 'primaryTint' } as const;
@@ -24,7 +24,7 @@ export function ReorderSheet({
 }): ReactNode {
   const { t } = useTranslation(['exposureHierarchy', 'common']);
   const { exposureSteps } = useStores();
-  const [moveStep] = useSaveAction((step: ExposureStep, targetIndex: number) =>
+  const moveStep = useSaveChange((step: ExposureStep, targetIndex: number) =>
     exposureSteps.update((current) => moveExposureStep(current, step, targetIndex, Date.now())),
   );
 

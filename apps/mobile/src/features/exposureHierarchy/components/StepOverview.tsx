@@ -12,7 +12,7 @@ import { StatusView } from '../../../components/StatusView';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
-import { useSaveAction } from '../../../hooks/useSaveAction';
+import { useSaveChange } from '../../../hooks/useSaveChange';
 import { useStores } from '../../../providers/contexts';
 
 import { BeliefChart } from './BeliefChart';
@@ -24,7 +24,7 @@ export function StepOverview({
 }): ReactNode {
   const { t } = useTranslation('exposureHierarchy');
   const { exposureSteps } = useStores();
-  const [setCompleted] = useSaveAction((isCompleted: boolean) =>
+  const setCompleted = useSaveChange((isCompleted: boolean) =>
     exposureSteps.update((steps) => upsertRecord(steps, { ...step, isCompleted, updatedAt: Date.now() })),
   );
   const hasAttempts = finishedAttempts.length > 0;

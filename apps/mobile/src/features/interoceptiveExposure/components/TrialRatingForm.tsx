@@ -4,8 +4,9 @@ import {
   type InteroceptiveTrial,
   saveInteroceptiveTrial,
 } from '@leeward/core';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Box } from '../../../components/Box';
@@ -35,6 +36,7 @@ export function TrialRatingForm({
   const { t } = useTranslation(['interoceptiveExposure', 'common']);
   const { createId } = useServices();
   const stores = useStores();
+  const scrollRef = useRef<ScrollView>(null);
   const [actualFear, setActualFear] = useState<number | null>(null);
   const [similarity, setSimilarity] = useState<number | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -45,7 +47,8 @@ export function TrialRatingForm({
 
   const [submitForm, isSaving] = useSaveAction(async () => {
     setIsSubmitted(true);
-    if (actualFear === null || similarity === null) return;
+    if (actualFear === null) return scrollRef.current?.scrollTo({ y: 0 });
+    if (similarity === null) return scrollRef.current?.scrollToEnd();
     const ratings = { expectedFear, actualFear, similarity };
     const trial = createInteroceptiveTrial(
       { ...ratings, id: createId(), exerciseId: exercise.id, durationS },
@@ -57,7 +60,7 @@ export function TrialRatingForm({
 
   return (
     <SessionScreen headerAction={<HelpIconButton />}>
-      <ScrollBody>
+      <ScrollBody ref={scrollRef}>
         <Box gap="xs" marginBottom="s">
           <Text role="heading" variant="title">
             {title}

@@ -14,7 +14,7 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { StorageNotice } from '../../../components/StorageNotice';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useContent } from '../../../content/useContent';
-import { useSaveAction } from '../../../hooks/useSaveAction';
+import { useSaveChange } from '../../../hooks/useSaveChange';
 import { useStores } from '../../../providers/contexts';
 import { getDecorativeTone, GRADIENTS } from '../../../theme';
 import { ExerciseRow } from '../components/ExerciseRow';
@@ -26,7 +26,7 @@ export function InteroceptiveExposureScreen(): ReactNode {
   const { interoceptiveExercises } = useContent();
   const { healthScreening, interoceptiveTrials } = useStores();
   const isOptedIn = hasInteroceptiveOptIn(useStore(healthScreening).value);
-  const [setOptIn] = useSaveAction((includesDailyTasks: boolean) =>
+  const setOptIn = useSaveChange((includesDailyTasks: boolean) =>
     healthScreening.update((screening) => screening && { ...screening, includesDailyTasks }),
   );
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
 import { Row } from '../../../components/Row';
+import { GRADIENTS } from '../../../theme';
 import { useDescribeProgress } from '../hooks/useDescribeProgress';
 
 import { WeekSegments } from './WeekSegments';
@@ -18,6 +19,7 @@ export function ProgramBanner({
 
   return (
     <Banner
+      gradient={GRADIENTS.ocean}
       overline={describeProgress(program)}
       title={program.currentWeek?.title ?? t('finishedTitle')}
       titleVariant="heading"
