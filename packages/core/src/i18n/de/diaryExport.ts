@@ -13,6 +13,5 @@ export const diaryExport: Dictionary['diaryExport'] = {
   share: 'Teilen',
   mailSubject: 'Leeward-Tagebuch, {{startDate}} bis {{endDate}}',
   shareFailed: 'Das Teilen hat nicht geklappt. Versuch es bitte noch einmal.',
-  therapistSummary: 'Übersicht für Praxis oder Therapie',
   therapistSummaryHint: 'Ein kurzes PDF zum Mitnehmen',
 };

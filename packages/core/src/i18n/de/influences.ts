@@ -23,7 +23,7 @@ export const influences: Dictionary['influences'] = {
   restore: 'Zurückholen',
   archived: 'Einfluss archiviert',
   restored: 'Einfluss zurückgeholt',
-  deleted: 'Gelöscht',
+  deleted: 'Einfluss gelöscht',
   archivedInstead: 'Er kommt in Einträgen vor und wurde deshalb archiviert',
   deletionRefused: 'Löschen geht erst, wenn dein ganzes Tagebuch geladen ist. Archivieren geht schon jetzt.',
   emptyTitle: 'Keine Einflüsse',

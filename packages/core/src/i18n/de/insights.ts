@@ -32,7 +32,7 @@ export const insights: Dictionary['insights'] = {
     subtitle_one: 'Aus {{count}} Rückblick',
     subtitle_other: 'Aus {{count}} Rückblicken',
     share: '{{count}} von {{total}}',
-    fearsOccurred: 'Das Befürchtete trat ein',
+    fearsOccurred: 'Wie oft das Befürchtete eintrat',
     occurrences_one: '{{occurredCount}} von {{count}} Mal',
     occurrences_other: '{{occurredCount}} von {{count}} Mal',
     sensations: 'Was du am häufigsten gespürt hast',

@@ -11,6 +11,5 @@ export const diaryExport = {
   share: 'Share',
   mailSubject: 'Leeward diary, {{startDate}} to {{endDate}}',
   shareFailed: 'The share sheet didn’t open. Please try again.',
-  therapistSummary: 'Summary for a doctor or therapist',
   therapistSummaryHint: 'A short PDF to take along',
 };

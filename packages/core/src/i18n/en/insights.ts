@@ -30,7 +30,7 @@ export const insights = {
     subtitle_one: 'From {{count}} reviewed attack',
     subtitle_other: 'From {{count}} reviewed attacks',
     share: '{{count}} of {{total}}',
-    fearsOccurred: 'What you feared came true',
+    fearsOccurred: 'How often your fear came true',
     occurrences_one: '{{occurredCount}} of {{count}} time',
     occurrences_other: '{{occurredCount}} of {{count}} times',
     sensations: 'What you felt most often',

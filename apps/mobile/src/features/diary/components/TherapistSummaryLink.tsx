@@ -8,12 +8,12 @@ import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 
 export function TherapistSummaryLink(): ReactNode {
-  const { t } = useTranslation('diaryExport');
+  const { t } = useTranslation(['diaryExport', 'therapistSummary']);
   const navigation = useNavigation();
   return (
     <ListCard>
       <ListRow
-        title={t('therapistSummary')}
+        title={t('therapistSummary:title')}
         subtitle={t('therapistSummaryHint')}
         leading={<IconBadge icon={Stethoscope} tone="info" />}
         onPress={() => navigation.navigate('TherapistSummary')}

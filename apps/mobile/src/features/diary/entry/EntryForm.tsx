@@ -1,18 +1,18 @@
 import { type DiaryEntryFields, parseEntryDraft, POLARITIES } from '@leeward/core';
+import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView, type TextInput } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { DateField } from '../../../components/DateField';
-import { FieldError } from '../../../components/FieldError';
-import { LevelSlider } from '../../../components/LevelSlider';
 import { ListCard } from '../../../components/ListCard';
+import { RatingCard } from '../../../components/RatingCard';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { useRevealLastField } from '../../../hooks/useRevealLastField';
 import { useSaveAction } from '../../../hooks/useSaveAction';
 import { useToday } from '../../../hooks/useToday';
 import { useStores } from '../../../providers/contexts';
@@ -27,17 +27,15 @@ function LevelCard({ draft, onChange, hasError }: EntryDraftProps & { hasError: 
   const { t } = useTranslation('diary');
   const { anxietyLevel, date, episode } = draft;
   return (
-    <Card gap="s">
-      <LevelSlider
-        label={t(date === null && !episode ? 'levelQuestion' : 'pastLevelQuestion')}
-        description={anxietyLevel === null ? t('levelHint') : t(`levels.${getLevelBand(anxietyLevel)}`)}
-        value={anxietyLevel}
-        onChange={(level) => onChange({ anxietyLevel: level })}
-        minimumLabel={t('lowestLevel')}
-        maximumLabel={t('highestLevel')}
-      />
-      {hasError && <FieldError message={t('levelRequired')} />}
-    </Card>
+    <RatingCard
+      label={t(date === null && !episode ? 'levelQuestion' : 'pastLevelQuestion')}
+      description={anxietyLevel === null ? t('levelHint') : t(`levels.${getLevelBand(anxietyLevel)}`)}
+      value={anxietyLevel}
+      onChange={(level) => onChange({ anxietyLevel: level })}
+      minimumLabel={t('lowestLevel')}
+      maximumLabel={t('highestLevel')}
+      error={hasError ? t('levelRequired') : undefined}
+    />
   );
 }
 
@@ -63,20 +61,31 @@ function DetailsCard({ draft, onChange }: EntryDraftProps): ReactNode {
   );
 }
 
+/** A rejection is shown to the user and leaves the draft as it is. */
+type SubmitHandler = (fields: DiaryEntryFields) => Promise<void>;
+
 interface EntryFormProps extends EntryDraftProps {
   submitLabel: string;
-  /** A rejection is shown to the user and leaves the draft as it is. */
-  onSubmit: (fields: DiaryEntryFields) => Promise<void>;
+  onSubmit: SubmitHandler;
+  /** A second button that submits the same draft. */
+  secondaryAction?: { label: string; icon: LucideIcon; onSubmit: SubmitHandler };
   header?: ReactNode;
 }
 
-export function EntryForm({ draft, onChange, submitLabel, onSubmit, header }: EntryFormProps): ReactNode {
+export function EntryForm({
+  draft,
+  onChange,
+  submitLabel,
+  onSubmit,
+  secondaryAction,
+  header,
+}: EntryFormProps): ReactNode {
   const hasInfluences = useStore(useStores().influences).status === 'ready';
   const scrollRef = useRef<ScrollView>(null);
-  const noteRef = useRef<TextInput>(null);
+  const [noteRef, scrollProps] = useRevealLastField(scrollRef);
   const [hasFailedValidation, setHasFailedValidation] = useState(false);
 
-  const [submitDraft, isSaving] = useSaveAction(async () => {
+  const [submitDraft, isSaving] = useSaveAction(async (handleSubmit: SubmitHandler) => {
     const fields = parseEntryDraft(draft, new Date());
     setHasFailedValidation(fields === null);
     const isNoteInvalid = fields === null && draft.anxietyLevel !== null;
@@ -84,17 +93,12 @@ export function EntryForm({ draft, onChange, submitLabel, onSubmit, header }: En
 
     Keyboard.dismiss();
     scrollRef.current?.scrollTo({ y: 0 });
-    if (fields) await onSubmit(fields);
+    if (fields) await handleSubmit(fields);
   });
-
-  // The body shrinks when the keyboard opens, which would leave the note, the last field, out of view.
-  function revealFocusedNote(): void {
-    if (noteRef.current?.isFocused()) scrollRef.current?.scrollToEnd();
-  }
 
   return (
     <>
-      <ScrollBody ref={scrollRef} onLayout={revealFocusedNote} onContentSizeChange={revealFocusedNote}>
+      <ScrollBody ref={scrollRef} {...scrollProps}>
         <DiaryStorageNotice />
         {header}
         <LevelCard
@@ -115,7 +119,17 @@ export function EntryForm({ draft, onChange, submitLabel, onSubmit, header }: En
         <NoteField ref={noteRef} value={draft.note} onChange={(note) => onChange({ note })} />
       </ScrollBody>
       <ActionBar>
-        <Button label={submitLabel} isBusy={isSaving} onPress={submitDraft} />
+        {secondaryAction && (
+          <Button
+            variant="secondary"
+            size="small"
+            icon={secondaryAction.icon}
+            label={secondaryAction.label}
+            isDisabled={isSaving}
+            onPress={() => submitDraft(secondaryAction.onSubmit)}
+          />
+        )}
+        <Button label={submitLabel} isBusy={isSaving} onPress={() => submitDraft(onSubmit)} />
       </ActionBar>
     </>
   );

@@ -1,5 +1,5 @@
 import { getDefaultInfluence } from '@leeward/core/src/testing/diaryFixtures';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { enterText, getStoredValue, pressControl, TODAY } from '../../../testing/renderApp';
 import { setSliderValue } from '../../../testing/setSliderValue';
@@ -37,6 +37,22 @@ test('an entry takes two taps and earns 5 points', async () => {
   expect(getStoredEntries(services)).toMatchObject([{ date: TODAY, anxietyLevel: 0, episode: false }]);
   expect(screen.getByText('Entry saved · +5 points')).toBeOnTheScreen();
 });
+
+test.each([
+  { initialLevel: null, actionName: 'decrement', expectedText: '0, Calm' },
+  { initialLevel: null, actionName: 'increment', expectedText: '1, A little uneasy' },
+  { initialLevel: 10, actionName: 'increment', expectedText: '10, Overwhelming' },
+])(
+  'a screen reader’s $actionName from $initialLevel selects $expectedText',
+  async ({ initialLevel, actionName, expectedText }) => {
+    await openDiary();
+    if (initialLevel !== null) await setSliderValue('How anxious do you feel?', initialLevel);
+
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
+
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: expectedText });
+  },
+);
 
 test('an entry stores the selected influences and the trimmed note', async () => {
   const services = await startEntry();
@@ -123,14 +139,34 @@ describe('logging an episode after the talk-down', () => {
     expect(screen.getByRole('tab', { name: 'Diary' })).toBeSelected();
   });
 
-  test('offers the review after saving a note', async () => {
-    await openLogEpisode();
+  test('the second button saves the entry and opens its review', async () => {
+    const services = await openLogEpisode();
     await enterText('Note', 'On the train');
-    await pressControl('Save entry');
 
-    await pressControl('Review');
+    await pressControl(/^Save and look back/);
+    await pressControl('Bus or train', 'radio');
+    await pressControl('Save review');
 
-    expect(screen.getByText('Where were you?')).toBeOnTheScreen();
+    expect(getStoredEntries(services)).toMatchObject([
+      { note: 'On the train', review: { location: 'publicTransport' } },
+    ]);
+  });
+
+  test('leaving the review returns to where help was opened', async () => {
+    await openLogEpisode();
+    await pressControl(/^Save and look back/);
+
+    await pressControl('Back');
+
+    expect(screen.getByRole('tab', { name: 'Diary' })).toBeSelected();
+  });
+
+  test('offers no review for an entry that is not an attack', async () => {
+    await openLogEpisode();
+
+    await pressControl('I had a panic attack', 'switch');
+
+    expect(screen.queryByText(/^Save and look back/)).not.toBeOnTheScreen();
   });
 
   test('asks before a second visit to Help now would discard the note', async () => {

@@ -1,6 +1,6 @@
 import { buildDailyEntries } from '@leeward/core/src/testing/diaryFixtures';
 import { createInMemoryServices, type InMemoryServices } from '@leeward/dev/stand-ins/createInMemoryServices';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { enterText, pressControl, restartApp, TODAY } from '../../../testing/renderApp';
 import { openDiary } from '../testing/openDiary';
@@ -45,6 +45,15 @@ test('Share opens the share sheet even with a mail account', async () => {
 
   expect(sharing.sharedFiles).toHaveLength(1);
   expect(mail.composedMails).toEqual([]);
+});
+
+test('the share sheet does not open over Help now', async () => {
+  const { sharing } = await openExport();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+  await pressControl('Help now');
+
+  expect(sharing.sharedFiles).toEqual([]);
 });
 
 test('both ends of a custom range are included', async () => {

@@ -12,6 +12,8 @@ import { useTranslation } from 'react-i18next';
 import { useInfluences } from '../../../hooks/useInfluences';
 import { useSaveAction } from '../../../hooks/useSaveAction';
 import { useLocale } from '../../../hooks/useSettings';
+import { useWaitUntilVisible } from '../../../hooks/useWaitUntilVisible';
+import { waitForPaint } from '../../../hooks/waitForPaint';
 import { useServices } from '../../../providers/contexts';
 import { useShowToast } from '../../../providers/ToastProvider';
 
@@ -27,6 +29,7 @@ export function useDiaryExport(
   const locale = useLocale();
   const influences = useInfluences();
   const showToast = useShowToast();
+  const waitUntilVisible = useWaitUntilVisible();
   const [lastChannel, setLastChannel] = useState<ExportChannel | null>(null);
   const subject = t('mailSubject', {
     startDate: formatDate(range.startDate, 'medium', locale),
@@ -35,11 +38,11 @@ export function useDiaryExport(
 
   const [exportEntries, isExporting] = useSaveAction(async (channel: ExportChannel) => {
     setLastChannel(channel);
-    // Yields to the event loop, so that the busy state renders before a long diary is serialised.
-    await new Promise((resolve) => setTimeout(resolve));
+    await waitForPaint();
     const location: FileLocation = { directory: 'exports', name: getDiaryCsvFileName(range) };
     await files.writeText(location, createDiaryCsv(entries, influences));
 
+    await waitUntilVisible();
     const uri = files.getUri(location);
     if (channel === 'mail' && (await mail.composeMail({ subject, attachmentUri: uri })) === 'opened') return;
     await sharing

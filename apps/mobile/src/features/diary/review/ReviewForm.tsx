@@ -13,6 +13,7 @@ import { useSaveAction } from '../../../hooks/useSaveAction';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useStores } from '../../../providers/contexts';
 import { useShowToast } from '../../../providers/ToastProvider';
+import { GRADIENTS } from '../../../theme';
 
 import { ReviewQuestions } from './ReviewQuestions';
 
@@ -46,6 +47,8 @@ export function ReviewForm({ entry }: { entry: DiaryEntry }): ReactNode {
           title={t('review.bannerTitle')}
           titleVariant="heading"
           subtitle={t('review.introduction')}
+          gradient={GRADIENTS.ocean}
+          minHeight={148}
           paddingBottom="xxl"
         />
         <ReviewQuestions review={review} onChange={setReview} />

@@ -7,6 +7,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { FadeIn } from '../../../components/FadeIn';
 import { Row } from '../../../components/Row';
+import { GRADIENTS } from '../../../theme';
 
 export function ReviewOffer({
   entryKey,
@@ -25,7 +26,12 @@ export function ReviewOffer({
 
   return (
     <FadeIn>
-      <Banner title={t('offerTitle')} titleVariant="heading" subtitle={t('offerBody')}>
+      <Banner
+        gradient={GRADIENTS.ocean}
+        title={t('offerTitle')}
+        titleVariant="heading"
+        subtitle={t('offerBody')}
+      >
         <Row flexWrap="wrap" gap="s">
           <Button variant="inverse" size="small" flexGrow={2} label={t('start')} onPress={openReview} />
           <Button variant="shaded" size="small" flexGrow={1} label={t('notNow')} onPress={onClose} />

@@ -1,5 +1,6 @@
 import { type DiaryEntryFields, EPISODE_ENTRY_DRAFT } from '@leeward/core';
 import { useNavigation } from '@react-navigation/native';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,23 +24,31 @@ export function LogEpisodeScreen(): ReactNode {
   const [draft, changeDraft] = useEntryDraft(EPISODE_ENTRY_DRAFT);
   const [discardSheet, allowLeaving] = useUnsavedChangesGuard(draft.note.trim() !== '');
 
-  async function saveEpisode(fields: DiaryEntryFields): Promise<void> {
+  async function saveEpisode(fields: DiaryEntryFields, { opensReview = false } = {}): Promise<void> {
     const { id, date, episode } = await addEntry(fields);
     allowLeaving();
     leaveHelpFlow();
-    const action = {
-      label: t('review.shortAction'),
-      onPress: () => navigation.navigate('EpisodeReview', { id, date }),
-    };
-    if (episode) showToast({ kind: 'success', message: t('episodeLogged'), action });
-    else showToast({ kind: 'success', message: t('entrySaved') });
+    if (opensReview) navigation.navigate('EpisodeReview', { id, date });
+    else showToast({ kind: 'success', message: t(episode ? 'episodeLogged' : 'entrySaved') });
     await recordActivity({ kind: 'diary', refId: date }, { feedback: 'none' });
   }
+
+  const reviewAction = {
+    label: t('review.saveAndStart'),
+    icon: Lightbulb,
+    onSubmit: (fields: DiaryEntryFields) => saveEpisode(fields, { opensReview: true }),
+  };
 
   return (
     <Screen>
       <NavigationBar title={t('logEpisode')} />
-      <EntryForm draft={draft} onChange={changeDraft} submitLabel={t('saveEntry')} onSubmit={saveEpisode} />
+      <EntryForm
+        draft={draft}
+        onChange={changeDraft}
+        submitLabel={t('saveEntry')}
+        onSubmit={saveEpisode}
+        secondaryAction={draft.episode ? reviewAction : undefined}
+      />
       {discardSheet}
     </Screen>
   );
