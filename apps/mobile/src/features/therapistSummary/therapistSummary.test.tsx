@@ -1,7 +1,7 @@
 import { buildEntry, buildInfluence } from '@leeward/core/src/store/localData/testing/testRecords';
 import { buildAttempt, buildStep } from '@leeward/core/src/testing/recoveryRecords';
 import { createInMemoryServices, type InMemoryServices } from '@leeward/dev/stand-ins/createInMemoryServices';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openRecoveryTool } from '../../testing/openRecoveryTool';
 import { pressControl, renderApp } from '../../testing/renderApp';
@@ -33,8 +33,26 @@ test('opens the share sheet with the PDF', async () => {
   ]);
 });
 
+test('opens no second share sheet when the screen becomes visible again during the first', async () => {
+  const { sharing } = await openSummary();
+  const shareFile = jest.spyOn(sharing, 'shareFile').mockReturnValue(new Promise(() => undefined));
+  await pressControl('Create PDF');
+
+  await pressControl('Help now');
+  await pressControl('Close');
+
+  expect(shareFile).toHaveBeenCalledTimes(1);
+});
+
 test('leaves out notes and predictions by default', async () => {
   expect(await createDocument(await openSummary())).not.toContain('private');
+});
+
+test('does not report zero attacks for a period without entries', async () => {
+  const services = await renderApp();
+  await openRecoveryTool('Summary for your doctor');
+
+  expect(await createDocument(services)).toContain('<strong>–</strong>Panic attacks');
 });
 
 test('escapes the user’s text', async () => {
@@ -58,4 +76,14 @@ test('offers no PDF while part of the diary is unreadable', async () => {
   await openSummary(services);
   expect(screen.getByText('Some of your data couldn’t be loaded')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Create PDF' })).not.toBeOnTheScreen();
+});
+
+test('shows the busy state before it renders the document', async () => {
+  const { documents } = await openSummary();
+  const createPdf = jest.spyOn(documents, 'createPdf');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Create PDF' }));
+
+  expect(screen.getByRole('button', { name: 'Create PDF' })).toBeBusy();
+  expect(createPdf).not.toHaveBeenCalled();
 });

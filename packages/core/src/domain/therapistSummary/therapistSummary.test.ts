@@ -63,6 +63,11 @@ test('counts only finished attempts within the range', () => {
   expect(summarizeSources({ exposureAttempts: { '2027-01': attempts } }).attemptCount).toBe(1);
 });
 
+test('counts attempts on both ends of the range', () => {
+  const attempts = [buildAttempt(1, { date: '2027-01-02' }), buildAttempt(2, { date: '2027-01-29' })];
+  expect(summarizeSources({ exposureAttempts: { '2027-01': attempts } }).attemptCount).toBe(2);
+});
+
 test('lists only trials within the range', () => {
   const trials = [buildTrial(1), buildTrial(2, { date: '2027-01-30' })];
   expect(summarizeSources({ interoceptiveTrials: { '2027-01': trials } }).practisedExercises).toEqual([

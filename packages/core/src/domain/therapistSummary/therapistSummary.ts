@@ -1,6 +1,6 @@
 import type { InteroceptiveExercise } from '../content';
 import { type DateRange, toDayNumber } from '../dates';
-import type { DiaryEntry, Influence } from '../diary';
+import { type DiaryEntry, type Influence, sortEntries } from '../diary';
 import {
   type ExposureAttempt,
   type ExposureStep,
@@ -48,12 +48,7 @@ function calculateEpisodesPerWeek({ weeks, episodeCount }: Insights): number | n
 }
 
 function listAnnotatedEntries(diary: RecordsByMonth<DiaryEntry>, range: DateRange): DiaryEntry[] {
-  return listRecordsInRange(diary, range)
-    .filter(({ note }) => note.trim() !== '')
-    .sort(
-      (first, second) =>
-        toDayNumber(first.date) - toDayNumber(second.date) || first.createdAt - second.createdAt,
-    );
+  return sortEntries(listRecordsInRange(diary, range).filter(({ note }) => note.trim() !== ''));
 }
 
 export function createTherapistSummary(

@@ -13,7 +13,7 @@ export const therapistSummary: Dictionary['therapistSummary'] = {
     'Das PDF ließ sich nicht erstellen oder teilen. Prüfe den freien Speicher und versuch es noch einmal.',
   figures: {
     loggedDays: 'Erfasste Tage',
-    meanLevel: 'Angst im Mittel',
+    meanLevel: 'Angst im Schnitt',
     episodes: 'Attacken',
     episodesPerWeek: 'Attacken pro Woche',
     attempts: 'Expositionen',

@@ -10,10 +10,12 @@ export function listKeyFigures(
   locale: Locale,
 ): KeyFigure[] {
   const formatMean = (mean: number | null): string => (mean === null ? '–' : formatNumber(mean, locale, 1));
+  // Without a logged day the number of attacks is unknown, which a reader must not mistake for zero.
+  const episodeCountText = insights.days.length === 0 ? '–' : formatNumber(insights.episodeCount, locale);
   return [
     { key: 'loggedDays', value: formatNumber(insights.days.length, locale) },
     { key: 'meanLevel', value: formatMean(insights.meanLevel) },
-    { key: 'episodes', value: formatNumber(insights.episodeCount, locale) },
+    { key: 'episodes', value: episodeCountText },
     { key: 'episodesPerWeek', value: formatMean(episodesPerWeek) },
     { key: 'attempts', value: formatNumber(attemptCount, locale) },
   ];

@@ -1,50 +1,43 @@
 import type { FileLocation, TherapistSummary } from '@leeward/core';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveAction } from '../../../hooks/useSaveAction';
 import { useLocale } from '../../../hooks/useSettings';
+import { useWaitUntilVisible } from '../../../hooks/useWaitUntilVisible';
+import { waitForPaint } from '../../../hooks/waitForPaint';
 import { useServices } from '../../../providers/contexts';
-import { useAppLock } from '../../../providers/lockContext';
 import { DOCUMENT_NAMESPACES } from '../document/blocks';
 import { renderSummaryDocument } from '../document/renderSummaryDocument';
 
-type ExportState = { stage: 'idle' | 'rendering' | 'failed' } | { stage: 'rendered'; uri: string };
+interface SummaryExport {
+  exportSummary: (summary: TherapistSummary) => void;
+  isExporting: boolean;
+  hasFailed: boolean;
+}
 
-export function useSummaryExport(): [
-  exportSummary: (summary: TherapistSummary) => void,
-  stage: ExportState['stage'],
-] {
+export function useSummaryExport(): SummaryExport {
   const { t } = useTranslation(DOCUMENT_NAMESPACES);
   const locale = useLocale();
   const { documents, files, sharing } = useServices();
-  const isFocused = useIsFocused();
-  const isVisible = useAppLock().status === 'unlocked' && isFocused;
-  const [state, setState] = useState<ExportState>({ stage: 'idle' });
+  const waitUntilVisible = useWaitUntilVisible();
+  const [hasFailed, setHasFailed] = useState(false);
 
-  // The share sheet waits for this screen: it must open over neither the lock screen nor the help flow.
-  useEffect(() => {
-    if (state.stage !== 'rendered' || !isVisible) return;
-    sharing.shareFile({ uri: state.uri, mimeType: 'application/pdf' }).then(
-      () => setState({ stage: 'idle' }),
-      () => setState({ stage: 'failed' }),
-    );
-  }, [state, isVisible, sharing]);
-
-  const [exportSummary] = useSaveAction(async (summary: TherapistSummary) => {
+  const [exportSummary, isExporting] = useSaveAction(async (summary: TherapistSummary) => {
     const location: FileLocation = {
       directory: 'exports',
       name: `leeward-summary-${summary.range.endDate}.pdf`,
     };
-    setState({ stage: 'rendering' });
+    setHasFailed(false);
+    await waitForPaint();
     try {
       await documents.createPdf(renderSummaryDocument(summary, { t, locale }), location);
-      setState({ stage: 'rendered', uri: files.getUri(location) });
+      await waitUntilVisible();
+      await sharing.shareFile({ uri: files.getUri(location), mimeType: 'application/pdf' });
     } catch {
-      setState({ stage: 'failed' });
+      setHasFailed(true);
     }
   });
 
-  return [exportSummary, state.stage];
+  return { exportSummary, isExporting, hasFailed };
 }

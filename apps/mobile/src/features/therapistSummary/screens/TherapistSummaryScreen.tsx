@@ -30,7 +30,7 @@ export function TherapistSummaryScreen(): ReactNode {
   const [range, setRange] = useState(getTrailingRange(useToday(), DEFAULT_DAY_COUNT));
   const [includesNotes, setIncludesNotes] = useState(false);
   const summary = useTherapistSummary({ range, includesNotes });
-  const [exportSummary, stage] = useSummaryExport();
+  const { exportSummary, isExporting, hasFailed } = useSummaryExport();
 
   return (
     <StoreGate
@@ -63,11 +63,11 @@ export function TherapistSummaryScreen(): ReactNode {
           </Text>
         </ScrollBody>
         <ActionBar>
-          {stage === 'failed' && <FieldError message={t('failed')} />}
+          {hasFailed && <FieldError message={t('failed')} />}
           <Button
             icon={FileText}
             label={t('create')}
-            isBusy={stage === 'rendering'}
+            isBusy={isExporting}
             onPress={() => exportSummary(summary)}
           />
         </ActionBar>
