@@ -6,6 +6,7 @@ import { readBundledContent } from '../support/content';
 import { test, TODAY } from '../support/diary';
 import { expect } from '../support/fixtures';
 import { tapSlider } from '../support/slider';
+import { emulateStorageState } from '../support/storageState';
 
 /** Index 0 is today. */
 const LEVELS = [2, 3, 3, 5, 3, 4, 3, 4, 4, 5, 7, 5, 4, 5, 6, 5, 5, 6, 5, 6, 9, 7, 6, 6, 7, 6, 8, 7, 8, 7];
@@ -156,6 +157,13 @@ test('diary with an invalid month', async ({ page, openDiary, tapControl, t, cap
   await tapControl(t('sections.history'), 'tab');
   await expect(page.getByRole('button', { name: t('storage.setAside') })).toBeVisible();
   await capture('diary-history-invalid-month');
+});
+
+test('diary that is loading', async ({ page, openDiary, tapControl, t, capture }) => {
+  await emulateStorageState(page, 'loading', ['diary/2027-01']);
+  await openDiary();
+  await tapControl(t('sections.history'), 'tab');
+  await capture('diary-history-loading');
 });
 
 test('logging an episode', async ({ openDiary, tapControl, t, capture }) => {

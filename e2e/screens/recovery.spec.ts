@@ -12,6 +12,7 @@ import {
 } from '../support/recovery';
 import { getButton, serializeSettings } from '../support/settings';
 import { tapSlider } from '../support/slider';
+import { emulateStorageState } from '../support/storageState';
 
 const settings = serializeSettings({});
 
@@ -112,7 +113,7 @@ test('health checklist', async ({ page, openApp, tapControl, t, capture }) => {
 
 test('sensation practice', async ({ page, openApp, tapControl, t, appLocale, capture }) => {
   await openApp({
-    storage: { healthScreening: serializeStoredValue(CLEARED_SCREENING), ...serializeTrials([6, 4]) },
+    storage: { healthScreening: serializeStoredValue(CLEARED_SCREENING), ...serializeTrials([3, 4, 6]) },
   });
   await tapControl(t('tabs.practice'), 'tab');
   await tapControl(t('program:section'), 'tab');
@@ -127,7 +128,11 @@ test('sensation practice', async ({ page, openApp, tapControl, t, appLocale, cap
   await capture('sensations-session');
   await tapControl(t('stop'));
   await capture('sensations-rating');
-  for (const slider of await page.getByRole('slider').all()) await tapSlider(slider, 0.4);
+  await tapSlider(page.getByRole('slider').first(), 0.4);
+  await tapControl(t('save'));
+  await expect(page.getByText(t('interoceptiveExposure:ratingRequired'))).toBeInViewport();
+  await capture('sensations-rating-invalid');
+  await tapSlider(page.getByRole('slider').last(), 0.4);
   await tapControl(t('save'));
   await capture('sensations-summary');
 });
@@ -142,3 +147,24 @@ test.describe('a narrow phone with large text', () => {
     await capture('program-section-narrow');
   });
 });
+
+for (const state of ['loading', 'unreadable'] as const) {
+  test(`recovery data that is ${state}`, async ({ page, openApp, tapControl, t, capture }) => {
+    await emulateStorageState(page, state, ['taskSchedule', 'exposureSteps', 'healthScreening']);
+    await openApp();
+    await tapControl(t('tabs.practice'), 'tab');
+    await tapControl(t('program:section'), 'tab');
+    await capture(`program-section-${state}`);
+
+    const titlesByScreenName = {
+      ladder: t('exposureHierarchy:title'),
+      sensations: t('interoceptiveExposure:title'),
+      'therapist-summary': t('therapistSummary:title'),
+    };
+    for (const [screenName, title] of Object.entries(titlesByScreenName)) {
+      await tapControl(title);
+      await capture(`${screenName}-${state}`);
+      await tapControl(t('back'));
+    }
+  });
+}
