@@ -1,47 +1,34 @@
-import type { PersistentStore, ReadFailure } from '@leeward/core';
+import type { PersistentStore } from '@leeward/core';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useSyncExternalStore } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLoadStatus } from '../hooks/useLoadStatus';
 import { useSaveAction } from '../hooks/useSaveAction';
 
 import { Button } from './Button';
 import { Notice } from './Notice';
 
-const READ_FAILURES: ReadFailure[] = ['unreadable', 'invalid'];
-
-function useReadFailure(stores: readonly PersistentStore[]): ReadFailure | undefined {
-  return useSyncExternalStore(
-    (onChange) => {
-      const unsubscribers = stores.map((store) => store.subscribe(onChange));
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-    },
-    () => READ_FAILURES.find((failure) => stores.some((store) => store.getState().status === failure)),
-  );
-}
-
 /** Tells the user when any of `stores` could not be read in full. Renders nothing otherwise. */
 export function StorageNotice({ stores }: { stores: readonly PersistentStore[] }): ReactNode {
   const { t } = useTranslation();
-  const failure = useReadFailure(stores);
+  const status = useLoadStatus(stores);
   const [recover, isRecovering] = useSaveAction(() =>
-    Promise.all(
-      stores.map((store) => (failure === 'invalid' ? store.quarantineInvalidData() : store.load())),
-    ),
+    Promise.all(stores.map((store) => (status === 'invalid' ? store.quarantineInvalidData() : store.load()))),
   );
-  if (!failure) return null;
+  if (status === 'loading' || status === 'ready') return null;
 
   return (
     <Notice
       tone="negative"
       icon={TriangleAlert}
-      title={t(`storage.${failure}Title`)}
-      message={t(`storage.${failure}Body`)}
+      title={t(`storage.${status}Title`)}
+      message={t(`storage.${status}Body`)}
     >
       <Button
         variant="outline"
         size="small"
-        label={t(failure === 'invalid' ? 'storage.setAside' : 'retry')}
+        label={t(status === 'invalid' ? 'storage.setAside' : 'retry')}
         isBusy={isRecovering}
         onPress={recover}
       />

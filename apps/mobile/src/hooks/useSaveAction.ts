@@ -1,18 +1,14 @@
-import { WriteRefusedError } from '@leeward/core';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useShowToast } from '../providers/ToastProvider';
+import { useSaveChange } from './useSaveChange';
 
 /**
- * Wraps a write to the device store for use as an event handler. It ignores a second tap while the
- * write runs and shows a failure. Clear a form only after the write in `action`, so that a failure keeps the input.
+ * Like `useSaveChange`, but ignores every further call while `action` runs, so that a double tap submits
+ * once. Clear a form only after the write in `action`, so that a failure keeps the input.
  */
 export function useSaveAction<Parameters extends unknown[]>(
   action: (...parameters: Parameters) => Promise<unknown>,
 ): [save: (...parameters: Parameters) => void, isSaving: boolean] {
-  const { t } = useTranslation();
-  const showToast = useShowToast();
   const [isSaving, setIsSaving] = useState(false);
   const isRunningRef = useRef(false);
 
@@ -21,20 +17,15 @@ export function useSaveAction<Parameters extends unknown[]>(
     setIsSaving(isRunning);
   }
 
-  function showFailure(error: unknown): void {
-    showToast({
-      kind: 'error',
-      message: t(error instanceof WriteRefusedError ? 'saveRefused' : 'saveFailed'),
-    });
-  }
-
-  function save(...parameters: Parameters): void {
+  const save = useSaveChange(async (...parameters: Parameters) => {
     if (isRunningRef.current) return;
     setIsRunning(true);
-    void action(...parameters)
-      .catch(showFailure)
-      .finally(() => setIsRunning(false));
-  }
+    try {
+      await action(...parameters);
+    } finally {
+      setIsRunning(false);
+    }
+  });
 
   return [save, isSaving];
 }

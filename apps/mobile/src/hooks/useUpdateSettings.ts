@@ -2,13 +2,12 @@ import type { Settings } from '@leeward/core';
 
 import { useStores } from '../providers/contexts';
 
-import { useSaveAction } from './useSaveAction';
+import { useSaveChange } from './useSaveChange';
 
 /** Returns an event handler that saves `changes` and shows a failure. */
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const { settings } = useStores();
-  const [updateSettings] = useSaveAction((changes: Partial<Settings>) =>
+  return useSaveChange((changes: Partial<Settings>) =>
     settings.update((current) => ({ ...current, ...changes })),
   );
-  return updateSettings;
 }

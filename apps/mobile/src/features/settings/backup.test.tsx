@@ -73,6 +73,16 @@ test('the share sheet waits until the app is unlocked', async () => {
   expect(sharing.sharedFiles).toHaveLength(1);
 });
 
+test('a lock while the share sheet is open does not open it a second time', async () => {
+  const { lifecycle, sharing } = await openBackupWithLock();
+  const shareFile = jest.spyOn(sharing, 'shareFile').mockReturnValue(new Promise(jest.fn()));
+  await pressControl('Make a backup');
+  await settleAfter(() => lifecycle.setActivity('background'));
+  await settleAfter(() => lifecycle.setActivity('active'));
+  await pressControl('Unlock');
+  expect(shareFile).toHaveBeenCalledTimes(1);
+});
+
 test('says what a backup holds before it writes anything', async () => {
   const services = await openBackup();
   await chooseFile(services);

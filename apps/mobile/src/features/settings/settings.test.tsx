@@ -3,6 +3,7 @@ import { createInMemoryServices } from '@leeward/dev/stand-ins/createInMemorySer
 import { screen } from '@testing-library/react-native';
 
 import { enterText, getStoredValue, pressControl, renderApp, settleAfter } from '../../testing/renderApp';
+import { suspendStorage } from '../../testing/suspendStorage';
 
 async function openSettings(options?: Parameters<typeof renderApp>[0]) {
   const services = await renderApp(options);
@@ -20,6 +21,17 @@ test('the language changes at once', async () => {
   await pressControl(/^Language/);
   await pressControl('Deutsch', 'radio');
   expect(screen.getByRole('heading', { name: 'Einstellungen' })).toBeOnTheScreen();
+});
+
+test('a second change during a slow write is saved too', async () => {
+  const services = await openSettings();
+  const resumeStorage = suspendStorage(services, 'setItem');
+  await pressControl(/^Language/);
+  await pressControl('English', 'radio');
+  await pressControl(/^Theme/);
+  await pressControl('Dark', 'radio');
+  await resumeStorage();
+  expect(getStoredValue(services, 'settings')).toMatchObject({ locale: 'en', theme: 'dark' });
 });
 
 test('the chosen country sets the emergency number', async () => {

@@ -30,7 +30,7 @@ export const backup: Dictionary['backup'] = {
     influences: 'Einflüsse',
     points: 'Punkte',
     chapters: 'Gelesene Kapitel',
-    favourites: 'Lieblingstechniken',
+    favourites: 'Gemerkte Techniken',
     presets: 'Atemvorlagen',
     exposureSteps: 'Stufen der Angstleiter',
     interoceptiveTrials: 'Runden der Körperübungen',
@@ -39,6 +39,7 @@ export const backup: Dictionary['backup'] = {
   keepOpen: 'Lass Leeward einen Moment geöffnet.',
   restoredTitle: 'Sicherung übernommen',
   restoredBody: 'Deine Daten sind jetzt auf diesem Handy. Mach da weiter, wo du aufgehört hast.',
+  lockNotRestored: 'Die App-Sperre wird nicht mitgesichert. Du findest sie in den Einstellungen.',
   rejectedTitle: 'Es wurde nichts geändert',
   rejections: {
     tooLarge: 'Diese Datei hat mehr als {{limit}} MB und ist damit zu groß für eine Leeward-Sicherung.',

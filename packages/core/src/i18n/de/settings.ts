@@ -6,12 +6,12 @@ export const settings: Dictionary['settings'] = {
     general: 'Allgemein',
     voice: 'Stimme',
     safety: 'Sicherheit',
-    privacy: 'Deine Daten',
+    data: 'Deine Daten',
   },
   language: 'Sprache',
-  languages: { system: 'Wie am Handy', en: 'English', de: 'Deutsch' },
+  languages: { system: 'Wie auf dem Handy', en: 'English', de: 'Deutsch' },
   theme: 'Design',
-  themes: { system: 'Wie am Handy', light: 'Hell', dark: 'Dunkel' },
+  themes: { system: 'Wie auf dem Handy', light: 'Hell', dark: 'Dunkel' },
   voice: {
     title: 'Vorlesen',
     hint: 'In Begleitung und Übungen',
@@ -71,7 +71,7 @@ export const settings: Dictionary['settings'] = {
       },
       lock: {
         title: 'Mit der App-Sperre',
-        body: 'Gesicht, Fingerabdruck oder Code prüft dein Handy. Leeward sieht davon nichts. Die Soforthilfe bleibt offen, samt Lieblingstechniken und Vertrauensperson.',
+        body: 'Gesicht, Fingerabdruck oder Code prüft dein Handy. Leeward sieht davon nichts. Die Soforthilfe bleibt offen, samt gemerkten Techniken und Vertrauensperson.',
       },
       deletion: {
         title: 'Löschen',

@@ -36,6 +36,7 @@ export const backup = {
   keepOpen: 'Keep Leeward open for a moment.',
   restoredTitle: 'Backup restored',
   restoredBody: 'Your data is on this phone now. Carry on where you left off.',
+  lockNotRestored: 'The app lock isn’t part of a backup. You can turn it on in Settings.',
   rejectedTitle: 'Nothing was changed',
   rejections: {
     tooLarge: 'This file is larger than {{limit}} MB, which is too large for a Leeward backup.',

@@ -4,7 +4,7 @@ export const settings = {
     general: 'General',
     voice: 'Voice',
     safety: 'Safety',
-    privacy: 'Your data',
+    data: 'Your data',
   },
   language: 'Language',
   languages: { system: 'Same as phone', en: 'English', de: 'Deutsch' },
@@ -46,7 +46,7 @@ export const settings = {
   privacy: {
     title: 'Privacy',
     hint: 'What is kept where',
-    headline: 'Your diary is yours alone',
+    headline: 'Your diary is\nyours alone',
     summary: 'No ads. No tracking.',
     topics: {
       device: {

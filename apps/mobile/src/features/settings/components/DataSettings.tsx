@@ -20,7 +20,7 @@ export function DataSettings(): ReactNode {
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   return (
-    <SettingsGroup title={t('groups.privacy')}>
+    <SettingsGroup title={t('groups.data')}>
       <ListCard>
         <AppLockRow />
         <ListRow

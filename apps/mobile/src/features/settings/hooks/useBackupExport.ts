@@ -1,16 +1,14 @@
 import { type Backup, createBackup, type FileLocation, getBackupFileName, toIsoDate } from '@leeward/core';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useSaveAction } from '../../../hooks/useSaveAction';
+import { useWaitUntilVisible } from '../../../hooks/useWaitUntilVisible';
+import { waitForPaint } from '../../../hooks/waitForPaint';
 import { useServices, useStores } from '../../../providers/contexts';
-import { useAppLock } from '../../../providers/lockContext';
-import { waitForPaint } from '../waitForPaint';
 
 export type ExportState =
-  | { stage: 'idle' | 'collecting' | 'writing' | 'failed' }
-  | { stage: 'incomplete'; backup: Backup }
-  | { stage: 'sharing'; uri: string };
+  | { stage: 'idle' | 'collecting' | 'writing' | 'sharing' | 'failed' }
+  | { stage: 'incomplete'; backup: Backup };
 
 interface BackupExport {
   state: ExportState;
@@ -23,37 +21,30 @@ interface BackupExport {
 export function useBackupExport(): BackupExport {
   const stores = useStores();
   const { files, sharing } = useServices();
-  const isFocused = useIsFocused();
-  const isVisible = useAppLock().status === 'unlocked' && isFocused;
+  const waitUntilVisible = useWaitUntilVisible();
   const [state, setState] = useState<ExportState>({ stage: 'idle' });
 
-  // The share sheet waits for this screen: it must open over neither the lock screen nor the help flow.
-  useEffect(() => {
-    if (state.stage !== 'sharing' || !isVisible) return;
-    sharing.shareFile({ uri: state.uri, mimeType: 'application/json' }).then(
-      () => setState({ stage: 'idle' }),
-      () => setState({ stage: 'failed' }),
-    );
-  }, [state, isVisible, sharing]);
-
-  async function writeFile(backup: Backup): Promise<void> {
+  async function shareBackup(backup: Backup): Promise<void> {
     const name = getBackupFileName(toIsoDate(new Date(backup.createdAt)));
     const location: FileLocation = { directory: 'exports', name };
     setState({ stage: 'writing' });
     await waitForPaint();
     try {
       await files.writeText(location, JSON.stringify(backup));
-      setState({ stage: 'sharing', uri: files.getUri(location) });
+      setState({ stage: 'sharing' });
+      await waitUntilVisible();
+      await sharing.shareFile({ uri: files.getUri(location), mimeType: 'application/json' });
+      setState({ stage: 'idle' });
     } catch {
       setState({ stage: 'failed' });
     }
   }
 
-  const [continueExport] = useSaveAction(writeFile);
+  const [continueExport] = useSaveAction(shareBackup);
   const [startExport] = useSaveAction(async () => {
     setState({ stage: 'collecting' });
     const backup = await createBackup(stores, new Date());
-    if (backup.isComplete) await writeFile(backup);
+    if (backup.isComplete) await shareBackup(backup);
     else setState({ stage: 'incomplete', backup });
   });
 
