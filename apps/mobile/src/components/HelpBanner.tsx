@@ -14,9 +14,9 @@ export function HelpBanner(): ReactNode {
 
   return (
     <PressableBox aria-label={t('helpNow')} onPress={() => navigation.navigate('HelpNow')}>
-      <Banner title={t('helpNow')} subtitle={t('home:helpSubtitle')}>
+      <Banner title={t('helpNow')} subtitle={t('home:helpSubtitle')} gap="s">
         <Box alignSelf="flex-start" marginLeft="xs" padding="m" borderRadius="full" backgroundColor="inverse">
-          <Icon icon={ArrowRight} color="onInverse" size={26} />
+          <Icon icon={ArrowRight} color="onInverse" size={24} />
         </Box>
       </Banner>
     </PressableBox>

@@ -6,12 +6,10 @@ import { useStores } from '../providers/contexts';
 
 import { useToday } from './useToday';
 
-/** Returns null until the history has loaded, so that a partial total is never shown as final. */
+/** Returns null while the history loads and when none of it can be read, so that neither shows as 0 points. */
 export function usePointSummary(): PointSummary | null {
   const { status, months } = useStore(useStores().points);
   const today = useToday();
-  return useMemo(
-    () => (status === 'loading' ? null : summarizePoints(months, today)),
-    [status, months, today],
-  );
+  const isKnown = status === 'ready' || (status !== 'loading' && Object.keys(months).length > 0);
+  return useMemo(() => (isKnown ? summarizePoints(months, today) : null), [isKnown, months, today]);
 }

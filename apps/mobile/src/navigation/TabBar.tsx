@@ -11,6 +11,7 @@ import { Box } from '../components/Box';
 import { Icon } from '../components/Icon';
 import { PressableBox } from '../components/PressableBox';
 import { Text } from '../components/Text';
+import { useIsCompact } from '../hooks/useIsCompact';
 
 const TABS = [
   { routeName: 'Home', labelKey: 'tabs.home', icon: House },
@@ -22,6 +23,7 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
 
   return (
     <Box
@@ -45,7 +47,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={t(labelKey)}
             onPress={() => navigation.navigate(routeName, undefined, { merge: true })}
-            flex={1}
+            flexGrow={1}
+            // At 320 dp, a fifth of the width is too narrow for the longest label.
+            flexBasis={isCompact ? 'auto' : 0}
             alignItems="center"
             gap="xxs"
             paddingVertical="xs"

@@ -45,6 +45,11 @@ test('a damaged history is reported, not shown as empty', async () => {
   expect(screen.queryByText('No points yet')).not.toBeOnTheScreen();
 });
 
+test('Home does not show a damaged history as 0 points', async () => {
+  await renderApp({ storedValues: { 'points/2027-01': 'invalid' } });
+  expect(screen.getByRole('button', { name: /^– points/ })).toBeOnTheScreen();
+});
+
 test('the first page holds only the newest month, newest day first', () => {
   expect(listPointDays(MONTHS, 1).map(({ date }) => date)).toEqual([TODAY, '2027-01-07', '2027-01-03']);
 });

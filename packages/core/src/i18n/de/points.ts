@@ -4,7 +4,7 @@ export const points: Dictionary['points'] = {
   title: 'Punkte',
   totalOverline: 'Bisher gesammelt',
   total: '{{points}} Punkte',
-  todayLabel: 'Punkte heute',
+  todayLabel: 'heute',
   thisWeek: 'Diese Woche',
   activeDays_one: '{{count}} aktiver Tag',
   activeDays_other: '{{count}} aktive Tage',

@@ -26,10 +26,11 @@ export function FeatureTile({ icon, tone, title, status, onPress }: FeatureTileP
       flexGrow={1}
       alignItems="center"
       paddingHorizontal="xs"
-      paddingVertical="m"
+      paddingTop="m"
+      paddingBottom="s"
     >
-      <IconBadge icon={icon} tone={tone} size={40} />
-      <Text variant="bodyStrong" textAlign="center" marginTop="xs">
+      <IconBadge icon={icon} tone={tone} size={36} />
+      <Text variant="bodyStrong" textAlign="center" marginTop="xxs">
         {title}
       </Text>
       <Text variant="caption" textAlign="center">

@@ -10,7 +10,7 @@ import { Statistic } from '../../../components/Statistic';
 import { usePointSummary } from '../../../hooks/usePointSummary';
 import { useLocale } from '../../../hooks/useSettings';
 
-const LOADING_VALUE = '–';
+const UNKNOWN_VALUE = '–';
 
 export function PointsCard(): ReactNode {
   const { t } = useTranslation('home');
@@ -23,7 +23,7 @@ export function PointsCard(): ReactNode {
     count: number | undefined,
   ): { value: string; label: string } {
     return {
-      value: count === undefined ? LOADING_VALUE : formatNumber(count, locale),
+      value: count === undefined ? UNKNOWN_VALUE : formatNumber(count, locale),
       label: t(key, { count: count ?? 0 }),
     };
   }
@@ -38,7 +38,7 @@ export function PointsCard(): ReactNode {
       flexDirection="row"
       flexWrap="wrap"
       gap="m"
-      paddingVertical="m"
+      paddingVertical="s"
     >
       <Statistic icon={Sparkles} tone="primary" {...points} />
       <Statistic icon={Flame} tone="negative" {...streak} />
