@@ -1,4 +1,4 @@
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 test('breathing', async ({ page, openApp, t, capture }) => {
   const tapButton = (name: string) => page.getByRole('button', { name, exact: true }).tap();
@@ -11,7 +11,20 @@ test('breathing', async ({ page, openApp, t, capture }) => {
   await inhaleInput.fill('4');
   await tapButton(t('breathing:savePreset'));
   await capture('breathing-preset-sheet');
+  await page.getByRole('textbox', { name: t('breathing:presetName') }).fill('Bus');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('save') })
+    .tap();
+  await tapButton(t('breathing:editPreset'));
+  await capture('breathing-preset-edit');
   await tapButton(t('close'));
+
+  await page.getByRole('radio', { name: t('breathing:patterns.box') }).tap();
+  await page.getByText(t('breathing:caution')).scrollIntoViewIfNeeded();
+  await expect(page.getByText(t('breathing:presetSaved'))).toBeHidden();
+  await capture('breathing-setup-caution');
+  await page.getByRole('radio', { name: t('breathing:patterns.evening') }).tap();
 
   await tapButton(t('start'));
   await capture('breathing-session');

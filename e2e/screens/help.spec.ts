@@ -1,4 +1,8 @@
+import { DEFAULT_BREATHING_SETTINGS, EMPTY_PROGRESS, serializeStoredValue } from '@leeward/core';
+
 import { expect, test } from '../support/fixtures';
+import { getButton, serializeSettings } from '../support/settings';
+import { emulateStorageState } from '../support/storageState';
 
 test('home and help flow', async ({ page, openApp, t, capture }) => {
   const tapButton = (name: string) => page.getByRole('button', { name }).first().tap();
@@ -27,4 +31,41 @@ test('home and help flow', async ({ page, openApp, t, capture }) => {
   await tapButton(t('emergency:contact.add'));
   await tapButton(t('save'));
   await capture('trusted-contact-invalid');
+});
+
+test('help flow of a returning user', async ({ page, openApp, t, capture }) => {
+  const lastUsed = { ...DEFAULT_BREATHING_SETTINGS, holdInS: 4, holdOutS: 4 };
+  await openApp({
+    path: '/help',
+    storage: {
+      settings: serializeSettings({ trustedContact: { name: 'Sam', number: '07700 900123' } }),
+      breathing: serializeStoredValue({ lastUsed, presets: [] }),
+      progress: serializeStoredValue({ ...EMPTY_PROGRESS, favouriteMeasureIds: ['ride-the-wave'] }),
+    },
+  });
+  await expect(page.getByText(t('help:favouriteMeasures'))).toBeVisible();
+  await capture('help-now-favourites');
+
+  await getButton(page, t('emergency:title')).tap();
+  await getButton(page, t('emergency:contact.edit')).scrollIntoViewIfNeeded();
+  await capture('emergency-contact');
+  await getButton(page, t('emergency:contact.edit')).tap();
+  await capture('trusted-contact');
+});
+
+test('launch view', async ({ page, openApp, capture }) => {
+  await emulateStorageState(page, 'loading', ['settings']);
+  await openApp();
+  await capture('home-loading');
+});
+
+test('unreadable storage', async ({ page, openApp, t, capture }) => {
+  await emulateStorageState(page, 'unreadable', ['settings', 'points/2027-01']);
+  await openApp();
+  await expect(page.getByText(t('lock:unreadableBody'))).toBeVisible();
+  await capture('lock-unreadable');
+
+  await getButton(page, t('lock:unlock')).tap();
+  await page.getByText(t('storage.unreadableTitle')).scrollIntoViewIfNeeded();
+  await capture('home-unreadable');
 });

@@ -5,6 +5,7 @@ import storeVersion1 from '../../packages/core/src/store/localData/fixtures/stor
 import { buildEvent } from '../../packages/core/src/store/localData/testing/testRecords';
 import { expect, test } from '../support/fixtures';
 import { chooseFile, getButton, serializeSettings } from '../support/settings';
+import { emulateStorageState } from '../support/storageState';
 
 test('settings', async ({ page, openApp, t, capture }) => {
   await openApp();
@@ -113,4 +114,11 @@ test('points', async ({ page, openApp, t, capture }) => {
     .getByRole('heading', { name: t('today'), exact: true })
     .evaluate((heading) => heading.scrollIntoView());
   await capture('points-history');
+});
+
+test('loading points', async ({ page, openApp, t, capture }) => {
+  await emulateStorageState(page, 'loading', ['points/2027-01']);
+  await openApp();
+  await page.getByRole('button', { name: t('home:streak', { count: 0 }) }).tap();
+  await capture('points-loading');
 });

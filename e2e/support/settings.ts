@@ -12,6 +12,10 @@ export function getButton(page: Page, title: string): Locator {
     .or(page.getByRole('button', { name: `${title}, ` }));
 }
 
+export async function tapButtons(page: Page, ...titles: string[]): Promise<void> {
+  for (const title of titles) await getButton(page, title).tap();
+}
+
 export async function chooseFile(button: Locator, text: string): Promise<void> {
   const [fileChooser] = await Promise.all([button.page().waitForEvent('filechooser'), button.tap()]);
   await fileChooser.setFiles({

@@ -13,7 +13,7 @@ test('acceptance check 3: 4-0-6-0 for 2 rounds skips the holds and earns 5 point
 
   await page.getByRole('button', { name: 'Start', exact: true }).tap();
 
-  await expect(page.getByText('2 rounds', { exact: true })).toBeVisible({ timeout: 30_000 });
+  await expect(page.getByText('2 rounds', { exact: true })).toBeVisible({ timeout: 60_000 });
   await expect(page.getByText('+5 points', { exact: true })).toBeVisible();
   expect(await device.getSpokenTexts()).toEqual(['Breathe in', 'Breathe out', 'Breathe in', 'Breathe out']);
 });

@@ -1,16 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
-
 import storeVersion1 from '../../packages/core/src/store/localData/fixtures/store-v1.json';
 import { expect, test } from '../support/fixtures';
-import { chooseFile, getButton, serializeSettings } from '../support/settings';
+import { chooseFile, getButton, serializeSettings, tapButtons } from '../support/settings';
 
 const USED_STORAGE = { ...storeVersion1, settings: serializeSettings({}) };
-
-async function tapButtons(page: Page, ...titles: string[]) {
-  for (const title of titles) await getButton(page, title).tap();
-}
 
 test('a backup moves the data to a second phone', async ({ page, openApp, createDevice }) => {
   await openApp({ storage: USED_STORAGE });
