@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useServices } from '../providers/contexts';
 
 import { Box } from './Box';
@@ -14,9 +15,10 @@ interface ExternalLinkRowProps extends Omit<ListRowProps, 'onPress'> {
 }
 
 /** Opens the dialler, the messaging app or the browser. */
-export function ExternalLinkRow({ url, target, ...rowProps }: ExternalLinkRowProps): ReactNode {
+export function ExternalLinkRow({ url, target, leading, ...rowProps }: ExternalLinkRowProps): ReactNode {
   const { t } = useTranslation('emergency');
   const { links } = useServices();
+  const hasLargeText = useHasLargeText();
   const [hasFailed, setHasFailed] = useState(false);
 
   async function openLink(): Promise<void> {
@@ -25,7 +27,7 @@ export function ExternalLinkRow({ url, target, ...rowProps }: ExternalLinkRowPro
 
   return (
     <Box>
-      <ListRow {...rowProps} onPress={() => void openLink()} />
+      <ListRow {...rowProps} leading={!hasLargeText && leading} onPress={() => void openLink()} />
       {hasFailed && (
         <Text role="alert" selectable marginBottom="m">
           {t('linkFailed', { target })}

@@ -12,7 +12,8 @@ const MIN_TALL_WINDOW_HEIGHT = 720;
 /** Sets a session's controls on moonlit water that runs to the bottom edge of the screen. */
 export function SeascapeFooter({ children }: PropsWithChildren): ReactNode {
   const insets = useSafeAreaInsets();
-  const moonSize = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 96 : 190;
+  const { height, fontScale } = useWindowDimensions();
+  const moonSize = height / fontScale < MIN_TALL_WINDOW_HEIGHT ? 96 : 190;
 
   return (
     <Box style={{ paddingTop: moonSize * 0.55, marginBottom: -insets.bottom }}>

@@ -5,6 +5,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useHardwareBack } from '../hooks/useHardwareBack';
 import { GRADIENTS, TOUCH_TARGET } from '../theme';
 
 import { Box } from './Box';
@@ -15,7 +16,7 @@ import { Screen } from './Screen';
 interface SessionScreenProps extends PropsWithChildren {
   headerCenter?: ReactNode;
   headerAction?: ReactNode;
-  /** Defaults to leaving the screen. */
+  /** Handles Close and Android's back button. Defaults to leaving the screen. */
   onClose?: () => void;
 }
 
@@ -28,6 +29,8 @@ export function SessionScreen({
 }: SessionScreenProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeSession = onClose ?? (() => navigation.goBack());
+  useHardwareBack(closeSession);
 
   return (
     <Screen backdrop={<LinearGradient colors={GRADIENTS.session} style={StyleSheet.absoluteFill} />}>
@@ -37,7 +40,7 @@ export function SessionScreen({
           color="text"
           size={TOUCH_TARGET.large}
           label={t('close')}
-          onPress={onClose ?? (() => navigation.goBack())}
+          onPress={closeSession}
         />
         <Box flex={1}>{headerCenter}</Box>
         <Box minWidth={TOUCH_TARGET.large}>{headerAction}</Box>

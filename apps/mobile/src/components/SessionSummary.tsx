@@ -24,6 +24,8 @@ interface SessionSummaryProps extends PropsWithChildren {
   activity: Activity | null;
   /** Hides the points, for an exercise that was started from Help now. */
   isAcute: boolean;
+  /** Pass false for an exercise during which the user may have fallen asleep. */
+  hasHapticCue?: boolean;
   restartLabel: string;
   onRestart: () => void;
 }
@@ -34,6 +36,7 @@ export function SessionSummary({
   message,
   activity,
   isAcute,
+  hasHapticCue = true,
   restartLabel,
   onRestart,
   children,
@@ -46,7 +49,7 @@ export function SessionSummary({
   useAnnouncement(title);
 
   const finishSession = useEffectEvent(() => {
-    haptics.playCue('finish');
+    if (hasHapticCue) haptics.playCue('finish');
     if (activity) void recordActivity(activity, { feedback: isAcute ? 'none' : 'inline' }).then(setPoints);
   });
   useEffect(() => finishSession(), []);

@@ -36,7 +36,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
             accessible={false}
             tabIndex={-1}
             onPress={onClose}
-            style={[styles.fill, { minHeight: insets.top + spacing.xl }]}
+            style={[styles.fill, { minHeight: insets.top + spacing.m }]}
           />
           <FadeIn riseDistance={48} style={styles.shrink}>
             <Box

@@ -38,7 +38,7 @@ export function StatusView({
             borderRadius="full"
             backgroundColor="background"
           >
-            <IconBadge icon={icon} />
+            <IconBadge icon={icon} size={isCompact ? 32 : 44} />
           </Box>
         )}
       </Box>

@@ -7,11 +7,13 @@ const RestyleText = createText<Theme>();
 
 export type TextProps = ComponentProps<typeof RestyleText>;
 
-const DISPLAY_VARIANTS: TextProps['variant'][] = ['heading', 'title', 'display', 'countdown'];
+const DISPLAY_VARIANTS: TextProps['variant'][] = ['title', 'display', 'countdown'];
+
+function getMaxFontScale(variant: TextProps['variant']): number {
+  if (variant === 'heading') return MAX_FONT_SCALE.heading;
+  return DISPLAY_VARIANTS.includes(variant) ? MAX_FONT_SCALE.display : MAX_FONT_SCALE.body;
+}
 
 export function Text(props: TextProps): ReactNode {
-  const maxFontScale = DISPLAY_VARIANTS.includes(props.variant)
-    ? MAX_FONT_SCALE.display
-    : MAX_FONT_SCALE.body;
-  return <RestyleText maxFontSizeMultiplier={maxFontScale} {...props} />;
+  return <RestyleText maxFontSizeMultiplier={getMaxFontScale(props.variant)} {...props} />;
 }

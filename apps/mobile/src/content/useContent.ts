@@ -14,9 +14,14 @@ export function useContent(): ContentBundle {
   return useStore(useStores().content, ({ bundles }) => bundles[locale]);
 }
 
-/** Returns the content as it was on mount, so that an update never changes a running exercise. */
+/**
+ * Returns the content as it was on mount, so that an update never changes a running exercise. It does
+ * follow the language, because an exercise can start before the settings have loaded.
+ */
 export function useContentSnapshot(): ContentBundle {
-  const [snapshot] = useState(useContent());
+  const content = useContent();
+  const [snapshot, setSnapshot] = useState(content);
+  if (snapshot.locale !== content.locale) setSnapshot(content);
   return snapshot;
 }
 

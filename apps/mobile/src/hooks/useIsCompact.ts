@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_WIDTH = 350;
+export const MIN_REGULAR_WIDTH = 350;
 
 /** True on a narrow phone or with large text, where content that shares a row needs a column. */
 export function useIsCompact(): boolean {

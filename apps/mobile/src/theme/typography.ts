@@ -12,8 +12,8 @@ export const FONTS = {
   extraBold: 'Figtree_800ExtraBold',
 } satisfies Record<string, keyof typeof FONT_ASSETS>;
 
-/** Limits for the system's text size. Display text is large already; compact text sits in fixed bars. */
-export const MAX_FONT_SCALE = { body: 2, display: 1.3, compact: 1.2 };
+/** Limits for the system's text size. Headings and display text are large already; compact text sits in fixed bars. */
+export const MAX_FONT_SCALE = { body: 2, heading: 1.55, display: 1.3, compact: 1.2 };
 
 export const textVariants = {
   defaults: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 22, color: 'text' },

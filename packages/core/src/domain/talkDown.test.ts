@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { getStepDelayMs, reduceTalkDown, startTalkDown, type TalkDownAction } from './talkDown';
 
 function applyActions(...actions: TalkDownAction[]) {
-  return actions.reduce(reduceTalkDown, startTalkDown(2, false));
+  return actions.reduce(reduceTalkDown, startTalkDown(2));
 }
 
 test('completes after the last step', () => {
@@ -18,8 +18,8 @@ test('an interruption after the end does not reopen the script', () => {
   expect(applyActions('reportRelief', 'pause').status).toBe('relieved');
 });
 
-test('a restart begins at the first step and stays muted', () => {
-  expect(applyActions('toggleMute', 'next', 'next', 'restart')).toEqual(startTalkDown(2, true));
+test('a restart begins at the first step', () => {
+  expect(applyActions('next', 'next', 'restart')).toEqual(startTalkDown(2));
 });
 
 test.each([

@@ -5,16 +5,15 @@ export interface TalkDownState {
   status: 'playing' | 'paused' | 'completed' | 'relieved';
   stepIndex: number;
   stepCount: number;
-  isMuted: boolean;
 }
 
-export type TalkDownAction = 'pause' | 'resume' | 'next' | 'toggleMute' | 'reportRelief' | 'restart';
+export type TalkDownAction = 'pause' | 'resume' | 'next' | 'reportRelief' | 'restart';
 
 /** Reading is slow during an attack: 120 words a minute. */
 const READING_MS_PER_WORD = 500;
 
-export function startTalkDown(stepCount: number, isMuted: boolean): TalkDownState {
-  return { status: 'playing', stepIndex: 0, stepCount, isMuted };
+export function startTalkDown(stepCount: number): TalkDownState {
+  return { status: 'playing', stepIndex: 0, stepCount };
 }
 
 export function hasTalkDownEnded({ status }: TalkDownState): boolean {
@@ -22,7 +21,7 @@ export function hasTalkDownEnded({ status }: TalkDownState): boolean {
 }
 
 export function reduceTalkDown(state: TalkDownState, action: TalkDownAction): TalkDownState {
-  if (action === 'restart') return startTalkDown(state.stepCount, state.isMuted);
+  if (action === 'restart') return startTalkDown(state.stepCount);
   if (hasTalkDownEnded(state)) return state;
 
   switch (action) {
@@ -30,8 +29,6 @@ export function reduceTalkDown(state: TalkDownState, action: TalkDownAction): Ta
       return { ...state, status: 'paused' };
     case 'resume':
       return { ...state, status: 'playing' };
-    case 'toggleMute':
-      return { ...state, isMuted: !state.isMuted };
     case 'reportRelief':
       return { ...state, status: 'relieved' };
     case 'next':

@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS } from '@leeward/core';
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { advanceTime, enterText, pressControl, renderApp, settleAfter } from '../../testing/renderApp';
 
@@ -107,4 +107,26 @@ test('Breathe again starts from the first round', async () => {
   await pressControl('Breathe again');
 
   expect(screen.getByText('Round 1 of 1')).toBeOnTheScreen();
+});
+
+test('Breathe again keeps the voice off', async () => {
+  const { speech } = await startSession(1);
+  await pressControl('Turn the voice off');
+  await advanceTime(10_000);
+
+  await pressControl('Breathe again');
+
+  expect(speech.isSpeaking()).toBe(false);
+});
+
+test('the Android back button ends the session with its summary', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  await startSession(5);
+  platform.restore();
+  await advanceTime(10_000);
+
+  await settleAfter(() => addListener.mock.lastCall?.[1]());
+
+  expect(screen.getByText('1 round')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { enterText, pressControl, renderApp, restartApp } from '../../testing/renderApp';
+import { enterText, pressControl, renderApp, restartApp, settleAfter } from '../../testing/renderApp';
+import { suspendStorage } from '../../testing/suspendStorage';
 
 async function openSetup() {
   const services = await renderApp();
@@ -85,6 +86,24 @@ test('a failed write is shown and keeps the typed name', async () => {
 
   expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Bus');
+});
+
+test('submitting twice stores one preset', async () => {
+  const resumeStorage = suspendStorage(await openSetup(), 'setItem');
+  await savePreset('Bus');
+
+  await settleAfter(() => fireEvent(screen.getByLabelText('Name'), 'submitEditing'));
+  await resumeStorage();
+
+  expect(screen.getAllByRole('radio', { name: 'Bus' })).toHaveLength(1);
+});
+
+test('a second session starts while the settings of the first are still being stored', async () => {
+  suspendStorage(await openSetup(), 'setItem');
+
+  for (const name of ['Start', 'Stop', 'Done', 'Start']) await pressControl(name);
+
+  expect(screen.getByText('Round 1 of 12')).toBeOnTheScreen();
 });
 
 test('cautions against long holds', async () => {

@@ -87,6 +87,16 @@ test('a contact with an invalid number is refused', async () => {
   expect(screen.getByText('Enter a phone number of 3 to 15 digits')).toBeOnTheScreen();
 });
 
+test('going back from a typed contact asks first', async () => {
+  await openEmergencyPage();
+  await pressControl(/Add a trusted contact/);
+  await enterText('Name', 'Mum');
+
+  await pressControl('Back');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
 test('a contact can be removed', async () => {
   await openEmergencyPage();
   await addContact('Mum', '07700 900123');

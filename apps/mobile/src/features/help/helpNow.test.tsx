@@ -1,9 +1,11 @@
-import { DEFAULT_BREATHING_SETTINGS, EMPTY_PROGRESS } from '@leeward/core';
+import { DEFAULT_BREATHING_SETTINGS, DEFAULT_SETTINGS, EMPTY_PROGRESS, type Settings } from '@leeward/core';
 import { createInMemoryServices, type InMemoryServices } from '@leeward/dev/stand-ins/createInMemoryServices';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { enterText, pressControl, renderApp, restartApp } from '../../testing/renderApp';
+import { SETTINGS_TIMEOUT_MS } from '../../hooks/useMuteToggle';
+import { advanceTime, enterText, pressControl, renderApp, restartApp } from '../../testing/renderApp';
+import { suspendStorage } from '../../testing/suspendStorage';
 
 describe('the safety note', () => {
   test('is shown on first launch without blocking Help now', async () => {
@@ -13,6 +15,15 @@ describe('the safety note', () => {
     await pressControl('Help now');
 
     expect(screen.getByText('Talk-down')).toBeOnTheScreen();
+  });
+
+  test('gives way to the storage notice when the settings are damaged', async () => {
+    await renderApp({ storedValues: { settings: 'invalid' } });
+
+    await pressControl('Unlock');
+
+    expect(screen.getByText('Some of your data is damaged')).toBeOnTheScreen();
+    expect(screen.queryByText(/not therapy/)).not.toBeOnTheScreen();
   });
 
   test('does not return once acknowledged', async () => {
@@ -27,10 +38,7 @@ describe('the safety note', () => {
 
 test.each([
   ['fails', ({ storage }: InMemoryServices) => storage.failReads(() => true)],
-  [
-    'hangs',
-    ({ storage }: InMemoryServices) => jest.spyOn(storage, 'getItem').mockReturnValue(new Promise(jest.fn())),
-  ],
+  ['hangs', (services: InMemoryServices) => suspendStorage(services, 'getItem')],
 ])('the talk-down speaks two taps after launch when storage %s', async (_, breakStorage) => {
   const services = createInMemoryServices();
   breakStorage(services);
@@ -38,8 +46,38 @@ test.each([
 
   await pressControl('Help now');
   await pressControl('Start');
+  await advanceTime(SETTINGS_TIMEOUT_MS);
 
   expect(services.speech.spokenTexts).toHaveLength(1);
+});
+
+describe('an exercise that starts before the settings have loaded', () => {
+  async function startBeforeSettings(controlName: string | RegExp, changes: Partial<Settings>) {
+    const services = createInMemoryServices();
+    const resumeStorage = suspendStorage(services, 'getItem');
+    await renderApp({ services, storedValues: { settings: { ...DEFAULT_SETTINGS, ...changes } } });
+    await pressControl('Help now');
+    await pressControl(controlName);
+    await resumeStorage();
+    return services;
+  }
+
+  test.each(['Start', /^Quick breathing/, /^Five senses/])('%s respects "voice off"', async (controlName) => {
+    const { speech } = await startBeforeSettings(controlName, { voice: false });
+
+    await advanceTime(SETTINGS_TIMEOUT_MS);
+
+    expect(speech.spokenTexts).toEqual([]);
+  });
+
+  test.each(['Start', /^Quick breathing/, /^Five senses/])(
+    '%s speaks only the chosen language',
+    async (controlName) => {
+      const { speech } = await startBeforeSettings(controlName, { locale: 'de' });
+
+      expect(speech.utterances).toMatchObject([{ locale: 'de' }]);
+    },
+  );
 });
 
 test('a German phone is guided in German', async () => {

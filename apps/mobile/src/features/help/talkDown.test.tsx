@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS, getStepDelayMs, getTalkDownScript, type TalkDownStep } from '@leeward/core';
 import { createInMemoryServices } from '@leeward/dev/stand-ins/createInMemoryServices';
 import { UTTERANCE_DURATION_MS } from '@leeward/dev/stand-ins/speech';
-import { screen } from '@testing-library/react-native';
+import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 
 import { BUNDLED_CONTENT } from '../../content/bundledContent';
 import { advanceTime, getStoredValue, pressControl, renderApp, settleAfter } from '../../testing/renderApp';
@@ -67,6 +67,18 @@ describe('without a voice', () => {
     expect(screen.getByRole('button', { name: 'Turn the voice on' })).toBeOnTheScreen();
   });
 
+  test.each(['Go through it again', 'Breathe slowly'])(
+    '"%s" stays silent after Read silently',
+    async (name) => {
+      const { speech } = await startTalkDown({}, 'Read silently');
+      await pressControl('I feel better');
+
+      await pressControl(name);
+
+      expect(speech.spokenTexts).toEqual([]);
+    },
+  );
+
   test('a phone with no voice falls back to timed text', async () => {
     const services = createInMemoryServices();
     services.speech.setVoiceAvailable(false);
@@ -114,6 +126,18 @@ describe('controls', () => {
     await advanceTime(UTTERANCE_DURATION_MS);
 
     expect(speech.spokenTexts).toEqual([firstStep.text, secondStep.text]);
+  });
+
+  test('Next cross-fades: the previous line stays, hidden from screen readers, until it has faded', async () => {
+    const queryFirstLine = () => screen.queryByText(firstStep.text, { includeHiddenElements: true });
+    await startTalkDown();
+
+    await pressControl('Next');
+    expect(isHiddenFromAccessibility(queryFirstLine())).toBe(true);
+    expect(queryFirstLine()).toBeOnTheScreen();
+
+    await advanceTime(1000);
+    expect(queryFirstLine()).not.toBeOnTheScreen();
   });
 
   test('Pause holds the step, and Resume repeats it', async () => {

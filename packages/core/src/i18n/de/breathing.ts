@@ -59,7 +59,7 @@ export const breathing: Dictionary['breathing'] = {
     title: 'Gut gemacht.',
     body: 'Lass deinen Atem wieder sein eigenes Tempo finden.',
     stoppedTitle: 'Aufhören ist in Ordnung.',
-    stoppedBody: 'Dein Atem weiß von allein, was zu tun ist.',
+    stoppedBody: 'Dein Atem weiß, was zu tun ist.',
     again: 'Noch einmal atmen',
   },
 };

@@ -17,7 +17,7 @@ export const help: Dictionary['help'] = {
   completedBody: 'Wie auch immer es dir jetzt geht: Du hast nichts falsch gemacht.',
   logEpisode: 'Diese Attacke eintragen?',
   notNow: 'Jetzt nicht',
-  stillAnxious: 'Noch ängstlich?',
+  stillAnxious: 'Ist die Angst noch da?',
   goAgain: 'Noch einmal von vorn',
   breathe: 'Langsam atmen',
   callSomeone: 'Jemanden anrufen',

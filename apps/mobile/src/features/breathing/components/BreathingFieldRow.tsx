@@ -41,12 +41,17 @@ export function BreathingFieldRow({ field, text, onChange }: BreathingFieldRowPr
 
   return (
     <Box paddingVertical="xs" marginVertical="xxs" gap="xs">
-      <Row flexWrap="wrap" justifyContent="space-between" gap="xs">
+      <Row flexWrap="wrap" gap="xs">
         <Text variant="label">
           {label}
-          {unit === 'Seconds' && <Text variant="caption"> {t('secondsUnit')}</Text>}
+          {unit === 'Seconds' && (
+            <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE.display}>
+              {' '}
+              {t('secondsUnit')}
+            </Text>
+          )}
         </Text>
-        <Row gap="xs">
+        <Row gap="none" flexGrow={1} justifyContent="flex-end">
           <IconButton
             {...STEP_BUTTON_STYLE}
             icon={Minus}
@@ -87,7 +92,8 @@ export function BreathingFieldRow({ field, text, onChange }: BreathingFieldRowPr
 
 const styles = StyleSheet.create({
   input: {
-    width: 52,
+    width: 48,
+    marginHorizontal: 2,
     minHeight: TOUCH_TARGET.regular,
     padding: 0,
     borderWidth: 1,

@@ -4,39 +4,40 @@ import {
   getBreathingPosition,
   hasSameTiming,
 } from '@leeward/core';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar } from '../../../components/ActionBar';
 import { Box } from '../../../components/Box';
-import { Button } from '../../../components/Button';
 import { FadeIn } from '../../../components/FadeIn';
 import { MuteButton } from '../../../components/MuteButton';
 import { SessionScreen } from '../../../components/SessionScreen';
 import { Text } from '../../../components/Text';
 import { useSessionTimer } from '../../../hooks/useSessionTimer';
-import { useSettings } from '../../../hooks/useSettings';
 import { MAX_FONT_SCALE } from '../../../theme';
 import { useNamedPatterns } from '../hooks/useNamedPatterns';
 import { usePhaseCues } from '../hooks/usePhaseCues';
 import { useRoundClock } from '../hooks/useRoundClock';
 
 import { BreathingCircle } from './BreathingCircle';
+import { BreathingControls } from './BreathingControls';
 import { BreathingSummary } from './BreathingSummary';
 
 interface BreathingSessionProps {
   settings: BreathingSettings;
   isAcute: boolean;
+  isMuted: boolean;
+  onToggleMute: () => void;
   onRestart: () => void;
 }
 
-export function BreathingSession({ settings, isAcute, onRestart }: BreathingSessionProps): ReactNode {
+export function BreathingSession({
+  settings,
+  isAcute,
+  isMuted,
+  onToggleMute,
+  onRestart,
+}: BreathingSessionProps): ReactNode {
   const { t } = useTranslation(['breathing', 'common']);
-  const { voice } = useSettings();
-  const [isMuted, setIsMuted] = useState(!(voice && settings.voice));
   const [{ status, elapsedS }, timer] = useSessionTimer(getBreathingDurationS(settings));
   const patternName = useNamedPatterns().find((pattern) => hasSameTiming(pattern.settings, settings))?.name;
   const position = status === 'done' ? null : getBreathingPosition(settings, elapsedS);
@@ -53,7 +54,7 @@ export function BreathingSession({ settings, isAcute, onRestart }: BreathingSess
   return (
     <SessionScreen
       onClose={timer.stop}
-      headerAction={<MuteButton isMuted={isMuted} onPress={() => setIsMuted(!isMuted)} />}
+      headerAction={<MuteButton isMuted={isMuted} onPress={onToggleMute} />}
       headerCenter={
         <Text
           variant="label"
@@ -84,26 +85,7 @@ export function BreathingSession({ settings, isAcute, onRestart }: BreathingSess
           {t('roundProgress', { round: position.round, total: settings.rounds })}
         </Text>
       </Box>
-      <ActionBar flexDirection="row" flexWrap="wrap" gap="m">
-        <Button
-          variant="translucent"
-          size="large"
-          flexGrow={1}
-          icon={Square}
-          isIconFilled
-          label={t('common:stop')}
-          onPress={timer.stop}
-        />
-        <Button
-          variant="inverse"
-          size="large"
-          flexGrow={1}
-          icon={isPaused ? Play : Pause}
-          isIconFilled
-          label={t(isPaused ? 'common:resume' : 'common:pause')}
-          onPress={isPaused ? timer.start : timer.pause}
-        />
-      </ActionBar>
+      <BreathingControls isPaused={isPaused} timer={timer} />
     </SessionScreen>
   );
 }

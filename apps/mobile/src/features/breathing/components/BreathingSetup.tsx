@@ -19,7 +19,7 @@ import { ListCard } from '../../../components/ListCard';
 import { Notice } from '../../../components/Notice';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { useSaveAction } from '../../../hooks/useSaveAction';
+import { useSaveChange } from '../../../hooks/useSaveChange';
 import { useSettings } from '../../../hooks/useSettings';
 import { useStores } from '../../../providers/contexts';
 import { useNamedPatterns } from '../hooks/useNamedPatterns';
@@ -41,7 +41,7 @@ export function BreathingSetup(): ReactNode {
   const settings = parseBreathingForm(form);
   const selectedPattern = patterns.find((pattern) => settings && hasSameTiming(pattern.settings, settings));
 
-  const [startSession] = useSaveAction(async () => {
+  const startSession = useSaveChange(async () => {
     if (!settings) return;
     navigation.navigate('BreathingSession', { settings });
     await breathing.update((preferences) => ({ ...preferences, lastUsed: settings }));

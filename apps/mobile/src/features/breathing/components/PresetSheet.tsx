@@ -63,6 +63,11 @@ export function PresetSheet({ settings, preset, onClose }: PresetSheetProps): Re
     showToast({ kind: 'success', message: t('presetDeleted'), action });
   });
 
+  function changeName(text: string): void {
+    setName(text);
+    setError(undefined);
+  }
+
   function submitForm(): void {
     if (normalizeLabel(name) === '') setError(t('presetNameRequired'));
     else if (otherPatterns.some((pattern) => isSameLabel(pattern.name, name))) setError(t('presetNameTaken'));
@@ -74,7 +79,7 @@ export function PresetSheet({ settings, preset, onClose }: PresetSheetProps): Re
       <TextField
         label={t('presetName')}
         value={name}
-        onChangeText={setName}
+        onChangeText={changeName}
         onSubmitEditing={submitForm}
         maxLength={MAX_PRESET_NAME_LENGTH}
         autoFocus={!preset}

@@ -1,4 +1,4 @@
-import { DEFAULT_BREATHING_SETTINGS, type TalkDownState } from '@leeward/core';
+import { DEFAULT_BREATHING_SETTINGS } from '@leeward/core';
 import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Phone from 'lucide-react-native/icons/phone';
@@ -8,37 +8,61 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '../../../components/ActionBar';
+import { MoonEmblem } from '../../../components/artwork/MoonEmblem';
+import { Box } from '../../../components/Box';
 import { Button } from '../../../components/Button';
 import { IconBadge } from '../../../components/IconBadge';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { SessionScreen } from '../../../components/SessionScreen';
-import { StatusView } from '../../../components/StatusView';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useLeaveHelpFlow } from '../../../hooks/useLeaveHelpFlow';
 
-export function TalkDownEnding({
-  state,
-  onRestart,
-}: {
-  state: TalkDownState;
+/** The compact layout has no artwork, so that "Call someone" is visible without scrolling. */
+function EndingMessage({ title, message }: { title: string; message: string }): ReactNode {
+  const isCompact = useIsCompact();
+  useAnnouncement(title);
+
+  return (
+    <Box flexGrow={1} alignItems="center" justifyContent="center" gap="s">
+      {!isCompact && (
+        <Box marginBottom="m">
+          <MoonEmblem size={128} />
+        </Box>
+      )}
+      <Text role="heading" variant={isCompact ? 'heading' : 'title'} textAlign="center">
+        {title}
+      </Text>
+      <Text color="onGradientMuted" textAlign="center" paddingHorizontal={isCompact ? 'none' : 'xxl'}>
+        {message}
+      </Text>
+    </Box>
+  );
+}
+
+interface TalkDownEndingProps {
+  outcome: 'relieved' | 'completed';
+  isMuted: boolean;
   onRestart: () => void;
-}): ReactNode {
+}
+
+export function TalkDownEnding({ outcome, isMuted, onRestart }: TalkDownEndingProps): ReactNode {
   const { t } = useTranslation('help');
   const navigation = useNavigation();
   const leaveHelpFlow = useLeaveHelpFlow();
-  const outcome = state.status === 'relieved' ? 'relieved' : 'completed';
 
   function startBreathing(): void {
-    const settings = { ...DEFAULT_BREATHING_SETTINGS, voice: !state.isMuted };
+    const settings = { ...DEFAULT_BREATHING_SETTINGS, voice: !isMuted };
     navigation.navigate('BreathingSession', { settings, isAcute: true });
   }
 
   return (
     <SessionScreen>
       <ScrollBody>
-        <StatusView title={t(`${outcome}Title`)} message={t(`${outcome}Body`)} artworkSize={112} />
+        <EndingMessage title={t(`${outcome}Title`)} message={t(`${outcome}Body`)} />
         <Text role="heading" variant="overline">
           {t('stillAnxious')}
         </Text>

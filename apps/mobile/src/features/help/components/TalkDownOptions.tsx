@@ -23,7 +23,7 @@ export function TalkDownOptions(): ReactNode {
   return (
     <>
       <Banner title={t('talkDown')} subtitle={t('talkDownSubtitle')}>
-        <Row flexWrap="wrap" gap="s" marginTop="m">
+        <Row flexWrap="wrap" gap="s" marginTop="xs">
           <Button
             variant="inverse"
             size="large"

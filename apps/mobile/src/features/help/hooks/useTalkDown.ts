@@ -14,12 +14,11 @@ import { startNarration } from '../narration';
 export function useTalkDown(
   script: TalkDownScript,
   locale: Locale,
-  startsMuted: boolean,
+  isMuted: boolean,
 ): [TalkDownState, (action: TalkDownAction) => void] {
   const services = useServices();
   const recordActivity = useRecordActivity();
-  const [state, dispatch] = useReducer(reduceTalkDown, startTalkDown(script.steps.length, startsMuted));
-  const { isMuted } = state;
+  const [state, dispatch] = useReducer(reduceTalkDown, script.steps.length, startTalkDown);
   const isPlaying = state.status === 'playing';
   const hasEnded = hasTalkDownEnded(state);
   const step = script.steps[state.stepIndex];
@@ -35,18 +34,11 @@ export function useTalkDown(
       if (!wasSpoken) AccessibilityInfo.announceForAccessibility(step.text);
       timeout = setTimeout(() => dispatch('next'), getStepDelayMs(step, wasSpoken));
     };
-    const onInterruption = (): void => dispatch('pause');
+    const narration = { text: step.text, locale, recording, onEnd, onInterruption: () => dispatch('pause') };
 
     let cancelNarration: (() => void) | undefined;
     if (isMuted) onEnd(false);
-    else
-      cancelNarration = startNarration(services, {
-        text: step.text,
-        locale,
-        recording,
-        onEnd,
-        onInterruption,
-      });
+    else cancelNarration = startNarration(services, narration);
 
     return () => {
       cancelNarration?.();

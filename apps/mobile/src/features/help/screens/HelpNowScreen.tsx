@@ -25,8 +25,8 @@ export function HelpNowScreen(): ReactNode {
 
   return (
     <Screen>
-      <Row alignItems="flex-start" gap="none" paddingLeft="l" paddingBottom="m">
-        <Box flex={1} paddingTop="m" gap="xxs">
+      <Row alignItems="flex-start" gap="none" paddingLeft="l" paddingBottom="s">
+        <Box flex={1} paddingTop="s" gap="xxs">
           <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
             {t('title')}
           </Text>

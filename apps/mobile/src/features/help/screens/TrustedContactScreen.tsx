@@ -12,6 +12,7 @@ import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { useSaveAction } from '../../../hooks/useSaveAction';
 import { useSettings } from '../../../hooks/useSettings';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useUpdateSettings } from '../../../hooks/useUpdateSettings';
 import { useStores } from '../../../providers/contexts';
 import { useShowToast } from '../../../providers/ToastProvider';
@@ -23,14 +24,18 @@ export function TrustedContactScreen(): ReactNode {
   const { settings } = useStores();
   const { trustedContact } = useSettings();
   const updateSettings = useUpdateSettings();
-  const [name, setName] = useState(trustedContact?.name ?? '');
-  const [number, setNumber] = useState(trustedContact?.number ?? '');
+  const storedFields = trustedContact ?? { name: '', number: '' };
+  const [name, setName] = useState(storedFields.name);
+  const [number, setNumber] = useState(storedFields.number);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const isNameValid = normalizeLabel(name) !== '';
   const isNumberValid = isPhoneNumber(number);
+  const isEdited = name !== storedFields.name || number !== storedFields.number;
+  const [discardSheet, allowLeaving] = useUnsavedChangesGuard(isEdited);
 
   const [storeContact, isSaving] = useSaveAction(async (contact: TrustedContact | null) => {
     await settings.update((current) => ({ ...current, trustedContact: contact }));
+    allowLeaving();
     navigation.goBack();
     if (contact) return;
     const action = { label: t('common:undo'), onPress: () => updateSettings({ trustedContact }) };
@@ -71,6 +76,7 @@ export function TrustedContactScreen(): ReactNode {
       <ActionBar>
         <Button label={t('common:save')} isBusy={isSaving} onPress={submitForm} />
       </ActionBar>
+      {discardSheet}
     </Screen>
   );
 }
