@@ -18,9 +18,14 @@ const REQUEST_DURATION_MS = 100;
 const HELP_FLOW_ROUTES = ['HelpNow', 'TalkDown', 'Emergency'];
 const EXERCISE_ROUTES = ['BreathingSession', 'MeasurePractice'];
 
+function getFirstId<Id>([record]: readonly { id: Id }[]) {
+  if (!record) throw new Error('Expected at least one record.');
+  return record.id;
+}
+
 const content = BUNDLED_CONTENT.bundles.en;
-const entryKey = { id: baseStore['diary/2026-12'].data[0]!.id, date: '2026-12-31' };
-const stepKey = { stepId: recoveryStore.exposureSteps.data[0]!.id };
+const entryKey = { id: getFirstId(baseStore['diary/2026-12'].data), date: '2026-12-31' };
+const stepKey = { stepId: getFirstId(recoveryStore.exposureSteps.data) };
 
 /** Every other route, with params that open it on real data. */
 function getParamsByRoute(threadId = 0): Partial<RootParamList> {
@@ -28,7 +33,7 @@ function getParamsByRoute(threadId = 0): Partial<RootParamList> {
     Account: undefined,
     Backup: undefined,
     BlockedUsers: undefined,
-    Chapter: { chapterId: content.chapters[0]!.id },
+    Chapter: { chapterId: getFirstId(content.chapters) },
     ChapterSearch: undefined,
     DiaryExport: undefined,
     EditEntry: entryKey,
@@ -40,11 +45,11 @@ function getParamsByRoute(threadId = 0): Partial<RootParamList> {
     Guidelines: undefined,
     HealthChecklist: undefined,
     Influences: undefined,
-    InteroceptiveExercise: { exerciseId: content.interoceptiveExercises[0]!.id },
+    InteroceptiveExercise: { exerciseId: getFirstId(content.interoceptiveExercises) },
     InteroceptiveExposure: undefined,
     LogEpisode: undefined,
-    MeasureDetail: { measureId: content.measures[0]!.id },
-    MeditationPlayer: { meditationId: content.meditations[0]!.id },
+    MeasureDetail: { measureId: getFirstId(content.measures) },
+    MeditationPlayer: { meditationId: getFirstId(content.meditations) },
     ModerationQueue: undefined,
     NewThread: {},
     Points: undefined,
@@ -123,7 +128,7 @@ async function renderUsedApp() {
   });
   const pendingThreads = services.communityApi.createMemberApi(token).listThreads({});
   await advanceTime(REQUEST_DURATION_MS);
-  return (await pendingThreads).items[0]!.id;
+  return getFirstId((await pendingThreads).items);
 }
 
 beforeEach(() => {

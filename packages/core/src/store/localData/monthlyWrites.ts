@@ -1,6 +1,6 @@
 import { mergeRecords, type VersionedRecord } from '../../domain/backup';
-import { groupRecords } from '../../domain/records';
 import { type IsoMonth, toIsoMonth } from '../../domain/dates';
+import { groupRecords } from '../../domain/records';
 import { type DatedRecord, listRecords } from '../../domain/recordsByMonth';
 import type { MonthlyStore } from '../monthlyStore';
 

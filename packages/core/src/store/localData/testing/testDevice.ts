@@ -7,9 +7,9 @@ import de from '@leeward/mobile/src/content/generated/de.json';
 import en from '@leeward/mobile/src/content/generated/en.json';
 
 import { type BackupData, parseBackup } from '../../../domain/backup';
-import { groupRecords } from '../../../domain/records';
 import type { BundledContent } from '../../../domain/content';
 import { toIsoMonth } from '../../../domain/dates';
+import { groupRecords } from '../../../domain/records';
 import type { DatedRecord } from '../../../domain/recordsByMonth';
 import { DEFAULT_SETTINGS, type Settings } from '../../../domain/settings';
 import { serializeStoredValue } from '../../storedValue';
