@@ -114,7 +114,8 @@ class RoomConsumer(AsyncWebsocketConsumer):
             await self.close_with_code(CloseCode.NOT_AUTHENTICATED)
         except Room.DoesNotExist:
             await self.close_with_code(CloseCode.ROOM_NOT_FOUND)
-        except (OperationalError, TimeoutError):
+        except (OperationalError, TimeoutError) as error:
+            logger.warning("Cannot serve a socket through DATABASE_URL: %r", error)
             await self.close_with_code(CloseCode.SERVICE_UNAVAILABLE)
 
     async def connect(self) -> None:
