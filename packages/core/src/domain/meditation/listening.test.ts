@@ -27,8 +27,13 @@ test('seeking to the end does not complete a listen', () => {
   expect(isListenComplete(applyEvents(['playing', 10, 10], ['finished', 100, 11]), 100)).toBe(false);
 });
 
-test('a listen with one short skip is complete', () => {
-  expect(isListenComplete(applyEvents(['playing', 15, 0], ['finished', 100, 85]), 100)).toBe(true);
+test.each([
+  [20, true],
+  [21, false],
+])('a listen that skips %i of 100 seconds is complete: %s', (skippedS, expected) => {
+  const session = applyEvents(['playing', skippedS, 0], ['finished', 100, 100 - skippedS]);
+
+  expect(isListenComplete(session, 100)).toBe(expected);
 });
 
 test('a seek during a long pause adds no listened time', () => {

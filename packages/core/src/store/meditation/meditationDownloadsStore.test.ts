@@ -3,6 +3,8 @@ import { createInMemoryContentApi } from '@leeward/dev/stand-ins/api/contentApi'
 import { createInMemoryFiles, DOWNLOAD_DURATION_MS } from '@leeward/dev/stand-ins/files';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
+import { DOWNLOAD_STALL_TIMEOUT_MS } from '../content/mediaDownload';
+
 import { createMeditationDownloadsStore } from './meditationDownloadsStore';
 
 const AMBIENT = { id: 'arriving', audioUrl: 'media/ambient.m4a' };
@@ -56,6 +58,18 @@ test.each(['fail', 'hang'] as const)('downloads that %s reject and leave no file
 
   expect(store.getState()).toEqual(store.getInitialState());
   expect(files.values.size).toBe(0);
+});
+
+test('a slow download is not aborted while data arrives', async () => {
+  const downloadFile = vi.spyOn(files, 'downloadFile').mockReturnValue(new Promise(() => undefined));
+  void store.startDownload(AMBIENT);
+  const options = downloadFile.mock.lastCall?.[2];
+
+  await vi.advanceTimersByTimeAsync(DOWNLOAD_STALL_TIMEOUT_MS - 1);
+  options?.onProgress?.(0.1);
+  await vi.advanceTimersByTimeAsync(DOWNLOAD_STALL_TIMEOUT_MS - 1);
+
+  expect(options?.signal?.aborted).toBe(false);
 });
 
 test('a cancelled download resolves and leaves no file', async () => {
