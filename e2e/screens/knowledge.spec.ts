@@ -1,7 +1,7 @@
 import { serializeStoredValue } from '@leeward/core';
 import type { Locator } from '@playwright/test';
 
-import { getItemTitle, readBundledContent } from '../support/content';
+import { getItemTitle, readBundledContent, serveContentUpdate } from '../support/content';
 import { expect, test } from '../support/fixtures';
 
 function createProgress(chapterIds: string[]) {
@@ -53,4 +53,42 @@ test('knowledge reader and feedback', async ({ page, device, appLocale, t, captu
   await capture('chapter-feedback-offline');
   await tapButton(t('close'));
   await capture('chapter-feedback-discard');
+
+  await tapButton(t('cancel'));
+  await page.route('**/content/feedback', (route) => route.fulfill({ status: 204 }));
+  await device.setOnline(true);
+  await tapButton(t('knowledge:feedback.send'));
+  await page.getByText(t('knowledge:feedback.sentTitle'), { exact: true }).scrollIntoViewIfNeeded();
+  await capture('chapter-feedback-sent');
+});
+
+test('a chapter whose picture and activity are missing', async ({ page, openApp, appLocale, t, capture }) => {
+  const chapters = readBundledContent(appLocale)
+    .chapters.filter(({ id }) => id === 'thoughts')
+    .map((chapter) => ({
+      ...chapter,
+      bodyMarkdown: chapter.bodyMarkdown.replace('thoughts.webp', 'missing.webp'),
+      activity: { ...chapter.activity, kind: 'read' as const, refId: 'removed' },
+    }));
+  await serveContentUpdate(page, appLocale, { chapters });
+  await openApp();
+  await page.getByRole('tab', { name: t('tabs.knowledge') }).tap();
+  await page
+    .getByRole('button', { name: `${t('knowledge:readNext')}: ${getItemTitle(chapters, 'thoughts')}` })
+    .tap();
+
+  await page
+    .getByText(t('knowledge:imageUnavailable'))
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await capture('chapter-image-unavailable');
+  await page.getByRole('button', { name: t('knowledge:tryThis') }).tap();
+  await capture('chapter-removed');
+});
+
+test('knowledge without chapters', async ({ page, openApp, appLocale, t, capture }) => {
+  await serveContentUpdate(page, appLocale, { chapters: [] });
+  await openApp();
+  await page.getByRole('tab', { name: t('tabs.knowledge') }).tap();
+  await expect(page.getByText(t('knowledge:emptyTitle'))).toBeVisible();
+  await capture('knowledge-empty');
 });

@@ -1,6 +1,6 @@
 import { serializeStoredValue } from '@leeward/core';
 
-import { getItemTitle, readBundledContent } from '../support/content';
+import { getItemTitle, readBundledContent, serveContentUpdate } from '../support/content';
 import { expect, test } from '../support/fixtures';
 
 const progress = serializeStoredValue({
@@ -17,6 +17,10 @@ test('measures', async ({ page, device, appLocale, t, capture }) => {
   await capture('measures');
   await page.getByRole('button', { name: getItemTitle(content.measures, 'ride-the-wave') }).tap();
   await capture('measure-detail');
+  await page
+    .getByRole('heading', { name: t('measures:advice') })
+    .evaluate((element) => element.scrollIntoView());
+  await capture('measure-advice');
 
   await tapButton(t('measures:practise'));
   await tapButton(t('next'));
@@ -33,9 +37,23 @@ test('measures', async ({ page, device, appLocale, t, capture }) => {
   await tapButton(t('done'));
   await tapButton(t('close'));
 
-  const json = { ...content, version: content.version + 1, measures: [] };
-  await page.route('**/content?*', (route) => route.fulfill({ json }));
+  await serveContentUpdate(page, appLocale, { measures: [] });
   await device.setOnline(true);
   await expect(page.getByText(t('measures:missingTitle'))).toBeVisible();
   await capture('measure-removed');
+  await tapButton(t('close'));
+  await capture('measures-empty');
+});
+
+test('a practised measure', async ({ page, openApp, appLocale, t, capture }) => {
+  const measures = readBundledContent(appLocale)
+    .measures.slice(0, 1)
+    .map((measure) => ({ ...measure, steps: [{ text: measure.summary, seconds: 2 }] }));
+  await serveContentUpdate(page, appLocale, { measures });
+  await openApp();
+  await page.getByRole('tab', { name: t('tabs.practice') }).tap();
+  await page.getByText(t('measures:stepCount', { count: 1 })).tap();
+  await page.getByRole('button', { name: t('measures:practise'), exact: true }).tap();
+  await expect(page.getByText(t('pointsEarned', { count: 5 }))).toBeVisible();
+  await capture('measure-practised');
 });

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { type ContentBundle, contentBundleSchema, type Locale } from '@leeward/core';
+import type { Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../scripts/support/backend';
 
@@ -12,6 +13,17 @@ const MP3_FRAME_DURATION_S = 0.024;
 export function readBundledContent(locale: Locale): ContentBundle {
   const bundlePath = path.join(ROOT_DIRECTORY, 'apps/mobile/src/content/generated', `${locale}.json`);
   return contentBundleSchema.parse(JSON.parse(readFileSync(bundlePath, 'utf8')));
+}
+
+/** Answers the app's update checks with the bundled content and `changes`, as a newer version. */
+export async function serveContentUpdate(
+  page: Page,
+  locale: Locale,
+  changes: Partial<ContentBundle>,
+): Promise<void> {
+  const content = readBundledContent(locale);
+  const json = { ...content, ...changes, version: content.version + 1 };
+  await page.route('**/content?*', (route) => route.fulfill({ json }));
 }
 
 export function getItemTitle(items: { id: string; title: string }[], itemId: string): string {

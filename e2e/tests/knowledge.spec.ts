@@ -10,6 +10,7 @@ test('acceptance check 8: reading a chapter twice on one day earns 10 points onc
     await expect(page.getByText(expectedToast, { exact: true })).toBeVisible();
     await page.getByRole('button', { name: 'Back', exact: true }).tap();
   }
+  await page.clock.setSystemTime('2027-01-08T12:00:00Z');
   await openApp();
   await page.getByRole('tab', { name: 'Knowledge' }).tap();
 

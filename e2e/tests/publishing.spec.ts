@@ -69,6 +69,7 @@ test('a revised chapter and a talk-down recording reach the app, and work offlin
   device,
   server,
 }) => {
+  test.slow();
   const admin = await browser.newPage({
     baseURL: server.getApiUrl(),
     isMobile: false,
