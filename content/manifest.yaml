@@ -1,2 +1,2 @@
 # Set version to the current Unix time (`date +%s`) with every content change.
-version: 1799419907
+version: 1799421294
