@@ -13,7 +13,7 @@ import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useOpenActivity } from '../../../hooks/useOpenActivity';
 import { TONES } from '../../../theme';
 
-const { foreground, tint } = TONES.positive;
+const { foreground, tint } = TONES.info;
 
 export function TryThisCard({ activity }: Pick<Chapter, 'activity'>): ReactNode {
   const { t } = useTranslation('knowledge');
