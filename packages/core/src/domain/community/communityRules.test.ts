@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import {
+  collapseBlankLines,
   findLengthViolation,
   getPostAge,
   isMuteActive,
@@ -66,4 +67,8 @@ test.each([
   [8 * 1440, 'overAWeek'],
 ])('after %i minutes a post has the age %j', (minutes, expected) => {
   expect(getPostAge(NOW, Date.parse(NOW) + minutes * 60_000)).toEqual(expected);
+});
+
+test('a run of blank lines is displayed as one', () => {
+  expect(collapseBlankLines('a\nb\n\n \n\n  c')).toBe('a\nb\n\n  c');
 });

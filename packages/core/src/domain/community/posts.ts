@@ -23,6 +23,11 @@ export function createThreadPreview({ excerpt, ...summary }: ThreadSummary): Thr
   return { ...summary, body: isTruncated ? `${excerpt}…` : excerpt };
 }
 
+/** Limits blank lines to one in a row, so that a post of line breaks cannot fill a room or the queue. */
+export function collapseBlankLines(body: string | null): string {
+  return (body ?? '').replace(/\n\s*\n/g, '\n\n');
+}
+
 /** Joins pages. A post that moved between two requests keeps its first position and its latest content. */
 export function flattenPostPages<Item extends Post>(pages: readonly { items: Item[] }[] = []): Item[] {
   return [...new Map(pages.flatMap(({ items }) => items).map((item) => [item.id, item])).values()];

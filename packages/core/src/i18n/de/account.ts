@@ -7,7 +7,7 @@ export const account: Dictionary['account'] = {
     title: 'Du bist nicht angemeldet',
     body: 'Ein Konto brauchst du nur für den Austausch. Alles andere geht ohne.',
   },
-  expired: 'Du wurdest abgemeldet. Melde dich wieder an, um weiterzumachen. Deine Entwürfe sind noch da.',
+  expired: 'Du wurdest abgemeldet. Deine Entwürfe sind noch da.',
   email: {
     title: 'Komm dazu',
     body: 'Wir schicken dir einen Code per E-Mail. Bist du neu, entsteht damit dein Konto.',
@@ -60,6 +60,9 @@ export const account: Dictionary['account'] = {
     action: 'Abmelden',
     title: 'Abmelden?',
     body: 'Deine Entwürfe und gespeicherten Themen werden von diesem Handy entfernt. Dein Tagebuch bleibt.',
+    unconfirmedTitle: 'Nur auf diesem Handy abgemeldet',
+    unconfirmedBody:
+      'Unser Server hat die Abmeldung nicht bestätigt. Um die Sitzung auch dort zu beenden, melde dich später an und speichere ein neues Passwort.',
   },
   deletion: {
     action: 'Konto löschen',

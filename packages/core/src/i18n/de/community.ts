@@ -22,6 +22,7 @@ export const community: Dictionary['community'] = {
     action: 'Thema beginnen',
   },
   noReplies: 'Noch keine Antworten. Schon ein paar liebe Worte tun gut.',
+  noRepliesToOwnThread: 'Noch keine Antworten. Das kann etwas dauern.',
   threadClosed: 'Auf dieses Thema kann niemand mehr antworten.',
   age: { justNow: 'gerade eben', minutes: '{{count}} Min.', hours: '{{count}} Std.', days: '{{count}} Tg.' },
   composer: {
@@ -39,6 +40,7 @@ export const community: Dictionary['community'] = {
     discard: 'Entwurf verwerfen',
     discardTitle: 'Entwurf verwerfen?',
     discardBody: 'Was du geschrieben hast, wird gelöscht.',
+    reconnected: 'Die Verbindung war weg. Sende noch einmal, es erscheint nichts doppelt.',
     draftKept: 'Dein Entwurf bleibt und wird nicht von selbst gesendet.',
     draftNotSaved: 'Dein Entwurf ließ sich nicht speichern. Er geht verloren, wenn du die App schließt.',
   },
@@ -57,7 +59,7 @@ export const community: Dictionary['community'] = {
     block: '{{name}} blockieren',
     blockTitle: '{{name}} blockieren?',
     blockBody:
-      'Du siehst die Beiträge dieser Person nicht mehr. Sie erfährt nichts davon, und du kannst es im Konto rückgängig machen.',
+      'Du siehst die Beiträge dieser Person nicht mehr, sie kann deine aber weiter lesen. Sie erfährt nichts davon, und du kannst es im Konto rückgängig machen.',
     blockConfirm: 'Blockieren',
     blocked: 'Blockiert',
     deleteTitle: 'Beitrag löschen?',
@@ -70,7 +72,7 @@ export const community: Dictionary['community'] = {
   offline: {
     title: 'Du bist offline',
     cached: 'Du kannst lesen, was schon geladen war.',
-    empty: 'Der Austausch ist nicht erreichbar. Soforthilfe und Übungen funktionieren weiter.',
+    empty: 'Soforthilfe und Übungen gehen auch ohne Verbindung.',
   },
   loadFailed: 'Laden hat nicht geklappt',
   unavailable: 'Nicht verfügbar',

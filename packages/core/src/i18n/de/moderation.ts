@@ -3,14 +3,14 @@ import type { Dictionary } from '../dictionary';
 export const moderation: Dictionary['moderation'] = {
   report: {
     title: 'Beitrag melden',
-    intro: 'Was stimmt damit nicht? Die Person erfährt nicht, wer den Beitrag gemeldet hat.',
+    intro: 'Was stimmt damit nicht? Die Person erfährt nicht, dass du es warst.',
     emergency: 'Meldungen werden nicht sofort gelesen. Wenn jemand in Gefahr ist, wähle den Notruf.',
     send: 'Meldung senden',
     sent: 'Gemeldet. Danke dir.',
   },
-  reasons: { harm: 'Gefahr', spam: 'Spam', abuse: 'Angriff', other: 'Anderes' },
+  reasons: { harm: 'Gefahr', spam: 'Spam', abuse: 'Anfeindung', other: 'Anderes' },
   reasonDescriptions: {
-    harm: 'Selbstverletzung oder riskanter Rat',
+    harm: 'Selbstverletzung, Notlage oder riskanter Rat',
     spam: 'Werbung oder Heilsversprechen',
     abuse: 'Beleidigung, Belästigung oder Hass',
     other: 'Ein anderer Verstoß gegen die Regeln',
@@ -20,7 +20,7 @@ export const moderation: Dictionary['moderation'] = {
   empty: { title: 'Nichts zu prüfen', body: 'Gemeldete Beiträge erscheinen hier.' },
   kinds: { thread: 'Thema', reply: 'Antwort', message: 'Nachricht' },
   autoHidden: 'Automatisch ausgeblendet. „Abweisen“ stellt das Thema wieder her.',
-  mutedUntil: 'Stumm bis {{date}}',
+  mutedUntil: 'Stummgeschaltet bis {{date}}',
   openThread: 'Thema öffnen',
   openRoom: 'Raum öffnen',
   hide: 'Ausblenden',

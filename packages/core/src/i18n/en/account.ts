@@ -58,6 +58,9 @@ export const account = {
     action: 'Sign out',
     title: 'Sign out?',
     body: 'Your drafts and saved threads are removed from this phone. Your diary stays.',
+    unconfirmedTitle: 'Signed out on this phone only',
+    unconfirmedBody:
+      'Our server hasn’t confirmed it. To end the session there too, sign in later and save a new password.',
   },
   deletion: {
     action: 'Delete account',

@@ -19,6 +19,7 @@ export const community = {
     action: 'Start a thread',
   },
   noReplies: 'No replies yet. A few kind words go a long way.',
+  noRepliesToOwnThread: 'No replies yet. It can take a while.',
   threadClosed: 'This thread takes no new replies.',
   age: { justNow: 'just now', minutes: '{{count}} min', hours: '{{count}} h', days: '{{count}} d' },
   composer: {
@@ -36,6 +37,7 @@ export const community = {
     discard: 'Discard draft',
     discardTitle: 'Discard this draft?',
     discardBody: 'What you’ve written will be deleted.',
+    reconnected: 'The connection dropped. Send it again; it won’t be posted twice.',
     draftKept: 'Your draft is kept and won’t send by itself.',
     draftNotSaved: 'Your draft couldn’t be saved. It will be lost if you close the app.',
   },
@@ -54,7 +56,7 @@ export const community = {
     block: 'Block {{name}}',
     blockTitle: 'Block {{name}}?',
     blockBody:
-      'You won’t see their posts any more. They won’t be told, and you can undo this in your account.',
+      'You won’t see their posts any more, but they can still read yours. They won’t be told, and you can undo this in your account.',
     blockConfirm: 'Block',
     blocked: 'Blocked',
     deleteTitle: 'Delete your post?',

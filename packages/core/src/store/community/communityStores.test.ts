@@ -64,6 +64,24 @@ test('signing out works offline', async () => {
   expect(tokenStorage.token).toBeNull();
 });
 
+test('a sign-out that does not reach the server is recorded', async () => {
+  const { stores, apiConnection } = await createSignedInStores();
+  apiConnection.setMode('offline');
+
+  await stores.signOut();
+
+  expect(stores.session.getState().hasRevocationFailed).toBe(true);
+});
+
+test('signing out with a token that is already revoked records no failure', async () => {
+  const { stores, communityApi, credentials } = await createSignedInStores();
+  await communityApi.createMemberApi(credentials.token).deleteAccount();
+
+  await stores.signOut();
+
+  expect(stores.session.getState().hasRevocationFailed).toBe(false);
+});
+
 test('signing out keeps the drafts of another user', async () => {
   const { stores, draftKey } = await createSignedInStores();
   const otherKey = getDraftKey('other-user', 'message/lounge');
@@ -108,6 +126,17 @@ test('a draft keeps its idempotency key across edits and a restart', async () =>
   const { drafts } = await launchStores();
 
   expect(drafts.getState()[draftKey]).toMatchObject({ body: 'Hello', idempotencyKey });
+});
+
+test('a draft that was emptied gets a new idempotency key', async () => {
+  const { stores, draftKey } = await createSignedInStores();
+  await stores.drafts.editDraft(draftKey, { body: 'Thanks' });
+  const firstKey = stores.drafts.getState()[draftKey]?.idempotencyKey;
+  await stores.drafts.editDraft(draftKey, { body: '' });
+
+  await stores.drafts.editDraft(draftKey, { body: 'Thanks' });
+
+  expect(stores.drafts.getState()[draftKey]?.idempotencyKey).not.toBe(firstKey);
 });
 
 test('text typed during a send becomes a draft with a new idempotency key', async () => {

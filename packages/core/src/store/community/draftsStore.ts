@@ -56,8 +56,12 @@ export function createDraftsStore({
   }
 
   function editDraft(key: string, changes: Partial<PostDraft>): Promise<void> {
-    const draft = store.getState()[key] ?? { ...EMPTY_POST_CONTENT, idempotencyKey: createId() };
-    return updateDrafts((drafts) => ({ ...drafts, [key]: { ...draft, ...changes } }));
+    const previous = store.getState()[key];
+    // An emptied draft starts a new post. With the old key, the server would take the same words for a retry.
+    const hasText = previous !== undefined && (previous.title !== '' || previous.body !== '');
+    const idempotencyKey = hasText ? previous.idempotencyKey : createId();
+    const draft = { ...EMPTY_POST_CONTENT, ...previous, idempotencyKey, ...changes };
+    return updateDrafts((drafts) => ({ ...drafts, [key]: draft }));
   }
 
   const deleteDraft = (key: string): Promise<void> => deleteDrafts((candidate) => candidate === key);

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { ApiError } from '../../api/apiError';
 import type { MemberApi } from '../../api/community';
 import type { ApiSchemas } from '../../api/schemas';
 import type { Profile } from '../../domain/community';
@@ -20,6 +21,8 @@ interface MemberSessionState {
   session: MemberSession | null;
   /** The server rejected the token, and the user has not yet been asked to sign in again. */
   hasExpired: boolean;
+  /** The last sign-out did not reach the server, where its token may still be valid. */
+  hasRevocationFailed: boolean;
 }
 
 export interface MemberSessionStore extends ReadonlyStore<MemberSessionState> {
@@ -29,7 +32,7 @@ export interface MemberSessionStore extends ReadonlyStore<MemberSessionState> {
   /** Ignores the profile of anyone but the signed-in user. */
   saveProfile: (profile: Profile) => Promise<void>;
   acknowledgeExpiry: () => void;
-  /** Signs out on the phone, whether or not the request that revokes the token succeeds. */
+  /** Signs out on the phone without waiting for the request that revokes the token. */
   endSession: () => Promise<void>;
 }
 
@@ -45,6 +48,7 @@ export function createMemberSessionStore(
     isLoaded: false,
     session: null,
     hasExpired: false,
+    hasRevocationFailed: false,
   }));
   const credentialStorage = createCredentialStorage(storage, tokenStorage);
   const enqueue = createTaskQueue();
@@ -60,7 +64,7 @@ export function createMemberSessionStore(
       // cannot be deleted is rejected again after the next launch.
       if (store.getState().session?.api === api) deleteSession(true).catch(() => undefined);
     });
-    setState({ session: { profile, api }, hasExpired: false });
+    setState({ session: { profile, api }, hasExpired: false, hasRevocationFailed: false });
   }
 
   async function restoreSession(): Promise<void> {
@@ -81,9 +85,13 @@ export function createMemberSessionStore(
     await credentialStorage.writeProfile(profile);
   }
 
+  function recordRevocationFailure(error: unknown): void {
+    const isAlreadyRevoked = error instanceof ApiError && error.details.code === 'not_authenticated';
+    if (!isAlreadyRevoked && !store.getState().session) setState({ hasRevocationFailed: true });
+  }
+
   function endSession(): Promise<void> {
-    const { session } = store.getState();
-    session?.api.signOut().catch(() => undefined);
+    store.getState().session?.api.signOut().catch(recordRevocationFailure);
     return deleteSession(false);
   }
 

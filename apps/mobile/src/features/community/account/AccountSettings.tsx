@@ -12,6 +12,7 @@ import { Box } from '../../../components/Box';
 import { Card } from '../../../components/Card';
 import { ListCard } from '../../../components/ListCard';
 import { Text } from '../../../components/Text';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { ActionRow } from '../components/ActionRow';
 import { Avatar } from '../components/Avatar';
 import { ModeratorMark } from '../components/ModeratorMark';
@@ -28,9 +29,10 @@ const SHEETS = {
 };
 
 function ProfileCard({ profile: { displayName, email, role } }: { profile: Profile }): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <Card flexDirection="row" alignItems="center" gap="m">
-      <Avatar name={displayName || email} size="large" />
+      {!isCompact && <Avatar name={displayName || email} size="large" />}
       <Box flex={1}>
         {displayName !== '' && <Text variant="heading">{displayName}</Text>}
         <Text variant="caption">{email}</Text>

@@ -1,3 +1,4 @@
+import { DEFAULT_SETTINGS } from '@leeward/core';
 import { createInMemoryServices } from '@leeward/dev/stand-ins/createInMemoryServices';
 import { screen } from '@testing-library/react-native';
 
@@ -7,6 +8,7 @@ import {
   createOtherClient,
   getCachedText,
   openCommunity,
+  openCommunityTab,
   pressAndLoad,
   requestCode,
   revokeToken,
@@ -60,6 +62,30 @@ test('the category that a visitor chose opens after sign-in', async () => {
   expect(screen.queryByText('Two stops on the train')).toBeNull();
 });
 
+test('the chip of the category that a visitor chose follows All', async () => {
+  await openCommunity();
+
+  await pressAndLoad(/^Family and friends/);
+  await signInByCode('robin@example.org');
+
+  expect(screen.getAllByRole('radio')[1]).toHaveAccessibleName('Family and friends');
+});
+
+test('the code step survives the app lock during a visit to the mail app', async () => {
+  const services = await renderApp({ storedValues: { settings: { ...DEFAULT_SETTINGS, appLock: true } } });
+  await pressAndLoad('Unlock');
+  await openCommunityTab();
+  await pressAndLoad('New thread');
+  await requestCode('robin@example.org');
+
+  await settleAfter(() => services.lifecycle.setActivity('background'));
+  jest.setSystemTime(Date.now() + 5 * 60_000);
+  await settleAfter(() => services.lifecycle.setActivity('active'));
+  await pressAndLoad('Unlock');
+
+  expect(screen.getByLabelText('Six-digit code')).toBeOnTheScreen();
+});
+
 test('a wrong code is explained and cleared', async () => {
   await openCommunity();
   await pressAndLoad('Sign in');
@@ -80,6 +106,17 @@ test('a new code can be requested after the countdown', async () => {
   await pressAndLoad('Send a new code');
 
   expect(screen.getByText('New code sent')).toBeOnTheScreen();
+});
+
+test('a new code clears the error of the previous one', async () => {
+  await openCommunity();
+  await pressAndLoad('Sign in');
+  await signInByCode('robin@example.org', '000000');
+  await advanceTime(31_000);
+
+  await pressAndLoad('Send a new code');
+
+  expect(screen.queryByText(/code is wrong or has expired/)).toBeNull();
 });
 
 test('a display name that is taken is refused beside its field', async () => {
@@ -145,6 +182,17 @@ test('signing out removes the drafts and the cache from the phone', async () => 
   expect(screen.getByText('You’re not signed in')).toBeOnTheScreen();
   expect([...services.storage.values.values()].join()).not.toContain('An unsent thought');
   expect(getCachedText(services)).not.toContain('A week of mornings');
+});
+
+test('signing out offline says that the server has not confirmed it', async () => {
+  const services = await openCommunity('robin');
+  await pressAndLoad('Account');
+  services.apiConnection.setMode('offline');
+
+  await pressAndLoad('Sign out');
+  await pressAndLoad('Sign out');
+
+  expect(screen.getByText('Signed out on this phone only')).toBeOnTheScreen();
 });
 
 test('deleting the account signs out and removes its posts', async () => {

@@ -1,4 +1,4 @@
-import { type ChatMessage, formatDate, type MessageRow, toIsoDate } from '@leeward/core';
+import { type ChatMessage, collapseBlankLines, formatDate, type MessageRow, toIsoDate } from '@leeward/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -42,7 +42,7 @@ function MessageText({ body, isOwn }: { body: string | null; isOwn: boolean }): 
       backgroundColor={isOwn ? 'primary' : 'surface'}
       style={isOwn ? { borderTopRightRadius: TAIL_RADIUS } : { borderTopLeftRadius: TAIL_RADIUS }}
     >
-      <Text color={isOwn ? 'onPrimary' : 'text'}>{body}</Text>
+      <Text color={isOwn ? 'onPrimary' : 'text'}>{collapseBlankLines(body)}</Text>
     </Box>
   );
 }

@@ -62,7 +62,7 @@ export function MessageList({ roomId, history, ref }: MessageListProps): ReactNo
           />
         )}
         ListHeaderComponent={
-          <Box alignItems="center" paddingTop="s">
+          <Box alignItems="center" paddingTop="l">
             {history.nextCursor === null ? (
               <PeerSupportNote />
             ) : (

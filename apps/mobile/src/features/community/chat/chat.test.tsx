@@ -49,6 +49,29 @@ test('a sent message appears once and empties the composer', async () => {
   expect(screen.getByLabelText('Write a message')).toHaveDisplayValue('');
 });
 
+test('a message sent to a room that failed to load appears', async () => {
+  const services = await openCommunity('robin');
+  await pressAndLoad('Chat', 'tab');
+  services.apiConnection.setMode('offline');
+  await pressAndLoad(/^Lounge/);
+  services.apiConnection.setMode('normal');
+
+  await sendMessage('Hello again');
+
+  expect(screen.getByText('Hello again')).toBeOnTheScreen();
+});
+
+test('after reconnecting, a failed send no longer says that the phone is offline', async () => {
+  const services = await enterLounge();
+  await settleAfter(() => services.network.setOnline(false));
+  await sendMessage('Hello again');
+
+  await settleAfter(() => services.network.setOnline(true));
+
+  expect(screen.getByText(/The connection dropped/)).toBeOnTheScreen();
+  expect(screen.queryByText(/You're offline/)).toBeNull();
+});
+
 test('a message over 1,000 characters cannot be sent, and says why', async () => {
   await enterLounge();
 

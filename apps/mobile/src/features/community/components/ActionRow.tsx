@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { IconBadge } from '../../../components/IconBadge';
 import { ListRow } from '../../../components/ListRow';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import type { Tone } from '../../../theme';
 
 export const ACTION_BADGE_SIZE = 36;
@@ -15,5 +16,7 @@ interface ActionRowProps {
 }
 
 export function ActionRow({ icon, tone, ...rowProps }: ActionRowProps): ReactNode {
-  return <ListRow {...rowProps} leading={<IconBadge icon={icon} tone={tone} size={ACTION_BADGE_SIZE} />} />;
+  const hasLargeText = useHasLargeText();
+  const badge = <IconBadge icon={icon} tone={tone} size={ACTION_BADGE_SIZE} />;
+  return <ListRow {...rowProps} leading={!hasLargeText && badge} />;
 }

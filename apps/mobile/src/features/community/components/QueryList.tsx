@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import { type UseInfiniteQueryResult, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, type RefObject, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
@@ -24,14 +24,18 @@ function useRefreshControl(refetch: () => Promise<unknown>): ReactElement<Refres
   return <RefreshControl refreshing={isRefreshing} onRefresh={refreshList} tintColor={colors.primaryText} />;
 }
 
+/** Waits for a running refresh, because `fetchNextPage` would cancel it and keep outdated pages. */
+async function loadNextPage(query: UseInfiniteQueryResult): Promise<void> {
+  if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+  await query.fetchNextPage({ cancelRefetch: false });
+}
+
 interface QueryListProps<Item> {
   query: UseQueryResult<Item[]> | UseInfiniteQueryResult<Item[]>;
   getKey: (item: Item) => string | number;
   renderItem: (item: Item) => ReactNode;
   header?: ReactNode;
   emptyState: ReactNode;
-  /** Replaces `query.refetch` where the header has a query of its own. */
-  onRefresh?: () => Promise<unknown>;
   bottomPadding?: number;
   ref?: RefObject<FlashListRef<Item> | null>;
 }
@@ -43,14 +47,16 @@ export function QueryList<Item>({
   renderItem,
   header,
   emptyState,
-  onRefresh,
   bottomPadding = 0,
   ref,
 }: QueryListProps<Item>): ReactNode {
   const { spacing } = useThemeTokens();
-  const progress = { error: query.error, isFetching: query.isFetching, refetch: onRefresh ?? query.refetch };
+  const queryClient = useQueryClient();
+  // The filters and the header around a list have queries of their own.
+  const refetch = (): Promise<void> => queryClient.refetchQueries({ type: 'active' });
+  const progress = { error: query.error, isFetching: query.isFetching, refetch };
   const pagedQuery = 'hasNextPage' in query && query.hasNextPage ? query : null;
-  const refreshControl = useRefreshControl(progress.refetch);
+  const refreshControl = useRefreshControl(refetch);
 
   if (!query.data?.length) {
     return (
@@ -82,7 +88,7 @@ export function QueryList<Item>({
         }
         ListFooterComponent={pagedQuery?.isFetchingNextPage ? <Skeleton cardCount={1} /> : null}
         onEndReached={() => {
-          if (pagedQuery && !pagedQuery.isFetchingNextPage) void pagedQuery.fetchNextPage();
+          if (pagedQuery) void loadNextPage(pagedQuery);
         }}
         refreshControl={refreshControl}
         // Anchoring would scroll a thread that moves to the top out of view.

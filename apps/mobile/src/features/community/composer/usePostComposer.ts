@@ -11,7 +11,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useStores } from '../../../providers/contexts';
+import { hasErrorCode } from '../hooks/useDescribeError';
 import { useMember } from '../hooks/useMember';
 import { useServerAction } from '../hooks/useServerAction';
 import { useShowConfirmation } from '../hooks/useShowConfirmation';
@@ -58,6 +60,16 @@ function useAwardPostPoints(): (refId: string) => Promise<void> {
   };
 }
 
+/** Returns the text that replaces "You're offline" once the phone has reconnected after `error`. */
+function useReconnectionMessage(error: Error | null): string | undefined {
+  const { t } = useTranslation('community');
+  const isOnline = useIsOnline();
+  const [errorWhileOffline, setErrorWhileOffline] = useState<Error | null>(null);
+  if (!isOnline && error !== errorWhileOffline) setErrorWhileOffline(error);
+  const hasReconnected = isOnline && error === errorWhileOffline;
+  return hasReconnected && hasErrorCode(error, 'offline') ? t('composer.reconnected') : undefined;
+}
+
 /** The draft, the crisis check, sending and points, for a thread, a reply or a message. */
 export function usePostComposer({
   kind,
@@ -88,6 +100,8 @@ export function usePostComposer({
     await awardPoints(`${kind}:${id}`);
   });
 
+  const reconnectionMessage = useReconnectionMessage(sending.error);
+
   function sendDraft(): void {
     setIsCrisisPromptOpen(false);
     if (validateDraft(content) && draft) sending.run(draft);
@@ -114,7 +128,7 @@ export function usePostComposer({
     },
     submitPost,
     isSending: sending.isBusy,
-    errorMessage: sending.errorMessage,
+    errorMessage: reconnectionMessage ?? sending.errorMessage,
     isDraftSaved,
     crisisPrompt: isCrisisPromptOpen
       ? { onSend: sendDraft, onClose: () => setIsCrisisPromptOpen(false) }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Chip } from '../../../components/Chip';
 import { useCategories } from '../queries/categories';
@@ -10,7 +10,14 @@ interface CategoryChipsProps {
 
 /** One chip per category, for use in a `ChipGroup`. */
 export function CategoryChips({ selectedId, onSelect }: CategoryChipsProps): ReactNode {
-  return useCategories().data?.map(({ id, name }) => (
+  const { data: categories = [] } = useCategories();
+  // A category that was chosen earlier goes first, because the end of a scrolling group is off screen.
+  const [initialId] = useState(selectedId);
+  const sortedCategories = [...categories].sort(
+    (first, second) => Number(second.id === initialId) - Number(first.id === initialId),
+  );
+
+  return sortedCategories.map(({ id, name }) => (
     <Chip key={id} role="radio" label={name} isSelected={id === selectedId} onPress={() => onSelect(id)} />
   ));
 }

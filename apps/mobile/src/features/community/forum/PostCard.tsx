@@ -1,4 +1,4 @@
-import type { Thread, ThreadReply } from '@leeward/core';
+import { collapseBlankLines, type Thread, type ThreadReply } from '@leeward/core';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +42,7 @@ export function PostCard({
           </Text>
         )}
         <Text variant={isThread ? 'article' : 'body'} selectable>
-          {post.body}
+          {collapseBlankLines(post.body)}
         </Text>
       </Box>
     </Card>

@@ -77,7 +77,9 @@ export function ThreadComposer({ defaultCategoryId, onSent }: ThreadComposerProp
   return (
     <Screen>
       <NavigationBar title={t('newThread')}>
-        {(title !== '' || body !== '') && <DiscardDraftButton onDiscard={discardDraft} />}
+        {(title !== '' || body !== '') && !composer.isSending && (
+          <DiscardDraftButton onDiscard={discardDraft} />
+        )}
       </NavigationBar>
       {!categoriesQuery.data && <StaleDataNotice query={categoriesQuery} />}
       <ThreadFields

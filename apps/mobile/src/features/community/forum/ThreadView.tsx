@@ -11,11 +11,11 @@ import { QueryList } from '../components/QueryList';
 import { QueryStatus } from '../components/QueryStatus';
 import { ComposerBar } from '../composer/ComposerBar';
 import { hasErrorCode } from '../hooks/useDescribeError';
+import { useMember } from '../hooks/useMember';
 import { useScrollToEnd } from '../hooks/useScrollToEnd';
 import { PostMenu, selectPost } from '../moderation/PostMenu';
 import type { SelectedPost } from '../moderation/PostSheets';
 import { useCategories } from '../queries/categories';
-import { useRefreshPosts } from '../queries/posts';
 import { useCreateReply, useReplies } from '../queries/replies';
 import { useThread } from '../queries/threads';
 
@@ -23,9 +23,9 @@ import { PostCard } from './PostCard';
 
 function Discussion({ thread }: { thread: Thread }): ReactNode {
   const { t } = useTranslation('community');
+  const isOwnThread = thread.authorId === useMember().profile.userId;
   const repliesQuery = useReplies(thread.id);
   const createReply = useCreateReply(thread.id);
-  const refreshPosts = useRefreshPosts();
   const [listRef, scrollToEnd] = useScrollToEnd<ThreadReply>();
   const [selectedPost, setSelectedPost] = useState<SelectedPost | null>(null);
   // The server's count includes the replies of blocked users.
@@ -36,7 +36,6 @@ function Discussion({ thread }: { thread: Thread }): ReactNode {
       <QueryList
         ref={listRef}
         query={repliesQuery}
-        onRefresh={refreshPosts}
         getKey={({ id }) => id}
         renderItem={(reply) => (
           <PostCard post={reply} onOpenMenu={() => setSelectedPost(selectPost('reply', reply))} />
@@ -50,7 +49,7 @@ function Discussion({ thread }: { thread: Thread }): ReactNode {
         emptyState={
           !thread.hidden && (
             <Text color="textMuted" textAlign="center" padding="xl">
-              {t('noReplies')}
+              {t(isOwnThread ? 'noRepliesToOwnThread' : 'noReplies')}
             </Text>
           )
         }

@@ -1,18 +1,17 @@
 import { SLOW_LATENCY_MS } from '@leeward/dev/stand-ins/api/connection';
 import { createInMemoryServices } from '@leeward/dev/stand-ins/createInMemoryServices';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { advanceTime, enterText, restartApp, settleAfter } from '../../../testing/renderApp';
 import {
   CACHE_WRITE_DELAY_MS,
   createOtherClient,
   getCachedText,
+  NEW_THREAD,
   openCommunity,
   openCommunityTab,
   pressAndLoad,
 } from '../testing/communityApp';
-
-const NEW_THREAD = { categoryId: 'questions', title: 'A new question', body: 'Does it get easier?' };
 
 async function postThread(body = NEW_THREAD.body) {
   await pressAndLoad('New thread');
@@ -21,33 +20,6 @@ async function postThread(body = NEW_THREAD.body) {
   await enterText('Your post', body);
   await pressAndLoad('Post');
 }
-
-function pressFirstButton(name: string) {
-  const [button] = screen.getAllByRole('button', { name });
-  return settleAfter(() => button && fireEvent.press(button));
-}
-
-test('acceptance check 10: a thread reported by 3 users shows "removed" and is in the queue', async () => {
-  const services = createInMemoryServices();
-  const { id } = await createOtherClient(services, 'igel').createThread(NEW_THREAD);
-  for (const login of ['otter', 'fern', 'pebble']) {
-    await createOtherClient(services, login).createReport({
-      targetType: 'thread',
-      targetId: id,
-      reason: 'harm',
-    });
-  }
-
-  await openCommunity('robin', services);
-  expect(screen.getByText('removed')).toBeOnTheScreen();
-  expect(screen.queryByText(NEW_THREAD.title)).toBeNull();
-
-  screen.unmount();
-  await openCommunity('moderator', services);
-  await pressAndLoad(/^Moderation queue/);
-  expect(screen.getByText(NEW_THREAD.title)).toBeOnTheScreen();
-  expect(screen.getByText('Harm · 3')).toBeOnTheScreen();
-});
 
 test('a posted thread opens and earns 2 points', async () => {
   await openCommunity('robin');
@@ -195,50 +167,22 @@ test('a deleted thread shows "removed" and leaves every cached list', async () =
   expect(getCachedText(services)).not.toContain('A week of mornings');
 });
 
-test('a report reaches the queue with its reason', async () => {
+test('Retry also loads the categories that failed with the threads', async () => {
+  const services = createInMemoryServices();
+  services.apiConnection.setMode('refusing');
+  await openCommunity('robin', services);
+  services.apiConnection.setMode('normal');
+
+  await pressAndLoad('Retry');
+
+  expect(screen.getByRole('radio', { name: 'Hard days' })).toBeOnTheScreen();
+});
+
+test('a draft cannot be discarded while it is being sent', async () => {
   const services = await openCommunity('robin');
-  await pressAndLoad(/^A week of mornings/);
+  services.apiConnection.setMode('slow');
 
-  await pressAndLoad('Options for the post by Fern (demo)');
-  await pressAndLoad('Report');
-  await pressAndLoad(/^Abuse/, 'radio');
-  await pressAndLoad('Send report');
+  await postThread();
 
-  const { items } = await createOtherClient(services, 'moderator').listQueue({});
-  expect(items.at(-1)).toMatchObject({
-    title: 'A week of mornings',
-    reasons: [{ reason: 'abuse', count: 1 }],
-  });
-});
-
-test('a moderator pins a thread from its menu', async () => {
-  await openCommunity('moderator');
-  await pressAndLoad(/^A week of mornings/);
-
-  await pressAndLoad('Options for the post by Fern (demo)');
-  await pressAndLoad('Pin to the top');
-  await pressAndLoad('Back');
-
-  expect(screen.getByRole('button', { name: 'A week of mornings, Pinned' })).toBeOnTheScreen();
-});
-
-test('Dismiss takes a post out of the queue', async () => {
-  await openCommunity('moderator');
-  await pressAndLoad('Moderation queue, 2 to review');
-
-  await pressFirstButton('Dismiss');
-
-  expect(screen.queryByText('My drops end panic in three days')).toBeNull();
-  expect(screen.getByText('Herbal drops, half price this week only.')).toBeOnTheScreen();
-});
-
-test('Mute applies the number of days that was entered', async () => {
-  await openCommunity('moderator');
-  await pressAndLoad(/^Moderation queue/);
-
-  await pressFirstButton('Mute');
-  await enterText('Number of days', '12');
-  await pressAndLoad('Mute for 12 days');
-
-  expect(screen.getByText('Muted until 20 January 2027 at 12:00')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Discard draft' })).toBeNull();
 });

@@ -14,6 +14,7 @@ interface ServerActionOptions {
 interface ServerAction<Input> {
   run: (input: Input) => void;
   isBusy: boolean;
+  error: Error | null;
   errorMessage: string | undefined;
   clearError: () => void;
 }
@@ -44,6 +45,7 @@ export function useServerAction<Input = void>(
       mutate(input);
     },
     isBusy: isPending,
+    error,
     errorMessage: error ? describeError(error) : undefined,
     clearError: () => {
       if (error) reset();

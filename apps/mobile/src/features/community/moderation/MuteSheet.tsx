@@ -15,7 +15,7 @@ import { useRefreshPosts } from '../queries/posts';
 
 import type { PostSheetProps } from './PostSheets';
 
-const SUGGESTED_DAY_COUNTS = [1, 3, 7, 30];
+const SUGGESTED_DAY_COUNTS = [1, 7, 30];
 
 export function MuteSheet({ post, onClose }: PostSheetProps): ReactNode {
   const { t } = useTranslation('moderation');

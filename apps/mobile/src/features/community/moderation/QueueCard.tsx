@@ -1,4 +1,4 @@
-import { formatDate, isMuteActive, type QueueItem } from '@leeward/core';
+import { collapseBlankLines, formatDate, isMuteActive, type QueueItem } from '@leeward/core';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -48,7 +48,7 @@ function ReportedText({ item }: { item: QueueItem }): ReactNode {
         <Icon icon={ChevronRight} color="textMuted" size={18} />
       </Row>
       {item.title !== null && <Text variant="cardTitle">{item.title}</Text>}
-      <Text>{item.body}</Text>
+      <Text>{collapseBlankLines(item.body)}</Text>
     </PressableBox>
   );
 }
@@ -63,7 +63,7 @@ export function QueueCard({ item, onHide, onMute }: QueueCardProps): ReactNode {
   const { t } = useTranslation('moderation');
   const locale = useLocale();
   const nowMs = useCurrentTime();
-  const { api } = useMember();
+  const { api, profile } = useMember();
   const refreshPosts = useRefreshPosts();
   const { targetType, targetId, authorId, authorName, authorMutedUntil } = item;
   const post = { target: { targetType, targetId }, authorId, authorName };
@@ -103,7 +103,9 @@ export function QueueCard({ item, onHide, onMute }: QueueCardProps): ReactNode {
           isBusy={dismissal.isBusy}
           onPress={dismissal.run}
         />
-        <Button variant="danger" size="small" flexGrow={1} label={t('mute')} onPress={() => onMute(post)} />
+        {authorId !== profile.userId && (
+          <Button variant="danger" size="small" flexGrow={1} label={t('mute')} onPress={() => onMute(post)} />
+        )}
       </Row>
     </Card>
   );

@@ -81,9 +81,10 @@ export function useRoomHistory(roomId: string): { query: UseQueryResult<RoomHist
     gcTime: HISTORY_RETENTION_MS,
   });
 
-  // Every frame restarts the interval, so a busy room needs this request to fill a gap.
+  // Every frame restarts the interval, so a busy room needs this request to fill a gap. It also
+  // repeats a failed first request once the socket connects.
   const { data, refetch } = query;
-  const isBehind = data !== undefined && socketSequence !== null && socketSequence > data.after;
+  const isBehind = socketSequence !== null && (data === undefined || socketSequence > data.after);
   useEffect(() => {
     if (!isBehind) return;
     const timeout = setTimeout(() => void refetch(), GAP_TOLERANCE_MS);
@@ -105,11 +106,14 @@ export function useLoadOlderMessages(roomId: string): (cursor: string) => Promis
 export function useCreateMessage(
   roomId: string,
 ): (request: Omit<ApiSchemas['CreateMessageRequest'], 'roomId'>) => Promise<ChatMessage> {
-  const { api } = useMember();
+  const queryClient = useQueryClient();
+  const { api, profile } = useMember();
   const updateHistory = useUpdateHistory(roomId);
+  const queryKey = getMessagesKey(profile.userId, roomId);
   return async (request) => {
     const message = await api.createMessage({ ...request, roomId });
-    updateHistory((history) => mergeMessages(history, [message]));
+    if (queryClient.getQueryData(queryKey)) updateHistory((history) => mergeMessages(history, [message]));
+    else void queryClient.refetchQueries({ queryKey });
     return message;
   };
 }

@@ -1,6 +1,6 @@
 import { COMMUNITY_CACHE_FILE } from '@leeward/core';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 
 import type { Services } from '../../../services/types';
@@ -9,6 +9,8 @@ import type { Services } from '../../../services/types';
 export const PERSISTED = { isPersisted: true };
 
 const MAX_CACHE_AGE_MS = 14 * 86_400_000;
+/** A refresh requests every cached page in turn, so one long scroll would otherwise slow each later launch. */
+const MAX_PERSISTED_PAGE_COUNT = 3;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -19,6 +21,18 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 1000 },
     },
   });
+}
+
+function isPagedData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function truncatePages(data: unknown): unknown {
+  if (!isPagedData(data)) return data;
+  return {
+    pages: data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
+  };
 }
 
 /** A query whose last refresh failed is stored with its data and without the failure. */
@@ -46,6 +60,7 @@ export function createPersistOptions({
       },
     }),
     dehydrateOptions: {
+      serializeData: truncatePages,
       shouldDehydrateQuery: ({ meta, state }) =>
         meta?.isPersisted === true && Date.now() - state.dataUpdatedAt < MAX_CACHE_AGE_MS,
     },

@@ -7,6 +7,8 @@ import { advanceTime, enterText, pressControl, renderApp } from '../../../testin
 /** Covers the interval at which the query cache is written to its file. */
 export const CACHE_WRITE_DELAY_MS = 2000;
 
+export const NEW_THREAD = { categoryId: 'questions', title: 'A new question', body: 'Does it get easier?' };
+
 /** Presses a control, then waits for the requests of whatever it opened. */
 export async function pressAndLoad(name: string | RegExp, role?: string) {
   await pressControl(name, role);

@@ -28,6 +28,8 @@ export function SignInFlow(): ReactNode {
   if (codeRequest) {
     return (
       <CodeStep
+        // A new code discards the digits and the error of the previous one.
+        key={codeRequest.sentAtMs}
         {...codeRequest}
         sendCode={() => sendCode(codeRequest.email)}
         onChangeEmail={() => setCodeRequest(null)}
