@@ -48,12 +48,12 @@ export function MeditationPlayer({ meditation, locale, onRestart }: MeditationPl
           <Text
             role="heading"
             variant={isCompact ? 'heading' : 'title'}
-            maxFontSizeMultiplier={MAX_FONT_SCALE.body}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
             textAlign="center"
           >
             {meditation.title}
           </Text>
-          <Text variant="caption" textAlign="center">
+          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE.heading} textAlign="center">
             {guidance.narratorLabel}
           </Text>
         </Box>

@@ -31,7 +31,8 @@ export const MeditationArtwork = memo(function MeditationArtwork({
 }: MeditationArtworkProps): ReactNode {
   const { sky, water, moon, hasStars } = SCENES[palette];
   return (
-    <Box aria-hidden pointerEvents="none" style={StyleSheet.absoluteFill}>
+    // In a low frame the wave troughs dip below the sky, so the horizon colour continues behind them.
+    <Box aria-hidden pointerEvents="none" style={[StyleSheet.absoluteFill, { backgroundColor: sky.at(-1) }]}>
       <LinearGradient colors={sky} style={styles.sky} />
       {hasStars && (
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
