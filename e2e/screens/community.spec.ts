@@ -1,13 +1,38 @@
+import type { Page } from '@playwright/test';
+
 import { createUniqueText, getButton, getInput, readSignInCode, test } from '../support/community';
 import { expect } from '../support/fixtures';
 
 const DEMO_THREAD = 'Two stops on the train';
+const LOUNGE_NAMES = { en: 'Lounge', de: 'Wohnzimmer' };
+const EMPTY_PAGE = { items: [], nextCursor: null };
+const REMOVED_FIELDS = {
+  hidden: true,
+  title: null,
+  body: null,
+  excerpt: null,
+  authorId: null,
+  authorName: null,
+};
+
+/** Changes the reply instead of the demo data, which all tests share. */
+async function stubSecondPostAsRemoved(page: Page, urlPattern: string) {
+  await page.route(urlPattern, async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    Object.assign(json.items[1], REMOVED_FIELDS);
+    await route.fulfill({ response, json });
+  });
+}
 
 test('visitor and sign-in', async ({ page, openCommunity, server, t, capture }) => {
   const email = `${createUniqueText('wren')}@example.org`;
   await openCommunity();
   await expect(page.getByText(t('community:invitation.title'))).toBeVisible();
   await capture('community-visitor');
+  await page.getByRole('tab', { name: t('community:sections.chat') }).tap();
+  await expect(page.getByText(t('chat:rooms'), { exact: true })).toBeVisible();
+  await capture('chat-visitor');
   await getButton(page, t('account:title')).tap();
   await capture('account-signed-out');
   await getButton(page, t('account:signIn')).tap();
@@ -27,6 +52,14 @@ test('visitor and sign-in', async ({ page, openCommunity, server, t, capture }) 
   await capture('sign-in-profile');
 });
 
+test('expired session', async ({ page, openCommunity, createMember, t, capture }) => {
+  const member = await createMember();
+  await member.api.signOut();
+  await openCommunity(member);
+  await expect(page.getByText(t('account:expired'))).toBeVisible();
+  await capture('sign-in-expired');
+});
+
 test('forum', async ({ page, device, openCommunity, signInDemoMember, t, capture }) => {
   await openCommunity(await signInDemoMember('pebble'));
   await expect(getButton(page, DEMO_THREAD)).toBeVisible();
@@ -34,13 +67,16 @@ test('forum', async ({ page, device, openCommunity, signInDemoMember, t, capture
   await getButton(page, DEMO_THREAD).tap();
   await expect(page.getByText(t('community:replyCount', { count: 3 }))).toBeVisible();
   await capture('forum-thread');
-  await getButton(page, t('community:menu.open', { name: 'Robin (demo)' }))
-    .first()
-    .tap();
+  const menuButton = getButton(page, t('community:menu.open', { name: 'Robin (demo)' })).first();
+  await menuButton.tap();
   await capture('forum-post-menu');
   await getButton(page, t('community:menu.report')).tap();
   await page.getByRole('radio', { name: t('moderation:reasonDescriptions.harm') }).tap();
   await capture('forum-report');
+  await getButton(page, t('close')).tap();
+  await menuButton.tap();
+  await getButton(page, t('community:menu.block', { name: 'Robin (demo)' })).tap();
+  await capture('forum-block');
   await getButton(page, t('close')).tap();
   await getButton(page, t('back')).tap();
   await device.setOnline(false);
@@ -51,9 +87,7 @@ test('forum', async ({ page, device, openCommunity, signInDemoMember, t, capture
 
 test('forum states', async ({ page, openCommunity, signInDemoMember, t, capture }) => {
   await page.route('**/threads', () => undefined);
-  await page.route('**/threads?categoryId=small-wins', (route) =>
-    route.fulfill({ json: { items: [], nextCursor: null } }),
-  );
+  await page.route('**/threads?categoryId=small-wins', (route) => route.fulfill({ json: EMPTY_PAGE }));
   await page.route('**/threads?categoryId=hard-days', (route) =>
     route.fulfill({ status: 500, json: { code: 'server_error', message: 'Injected failure.' } }),
   );
@@ -66,6 +100,28 @@ test('forum states', async ({ page, openCommunity, signInDemoMember, t, capture 
   await page.getByRole('radio').nth(2).tap();
   await expect(page.getByText(t('community:loadFailed'))).toBeVisible();
   await capture('forum-error');
+});
+
+test('own and removed posts', async ({ page, openCommunity, signInDemoMember, t, capture }) => {
+  await stubSecondPostAsRemoved(page, '**/threads');
+  await openCommunity(await signInDemoMember('fern'));
+  await expect(page.getByText(t('community:removed'), { exact: true })).toBeVisible();
+  await capture('forum-removed');
+  await page.getByRole('radio').nth(1).tap();
+  await getButton(page, 'A week of mornings').tap();
+  await expect(page.getByText(t('community:noRepliesToOwnThread'))).toBeVisible();
+  await capture('forum-thread-empty');
+  await getButton(page, t('community:menu.open', { name: 'Fern (demo)' })).tap();
+  await getButton(page, t('delete')).tap();
+  await capture('forum-delete');
+  await getButton(page, t('cancel')).tap();
+  await getButton(page, t('back')).tap();
+  await page.route(/\/threads\/\d+$/, (route) =>
+    route.fulfill({ status: 404, json: { code: 'not_found', message: 'Injected failure.' } }),
+  );
+  await getButton(page, DEMO_THREAD).tap();
+  await expect(page.getByText(t('community:unavailable'))).toBeVisible();
+  await capture('forum-thread-unavailable');
 });
 
 test('thread composer', async ({ page, openCommunity, signInDemoMember, t, capture }) => {
@@ -81,12 +137,15 @@ test('thread composer', async ({ page, openCommunity, signInDemoMember, t, captu
   await getButton(page, t('community:crisis.send')).tap();
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('forum-composer-refused');
+  await getButton(page, t('community:composer.discard')).tap();
+  await capture('forum-composer-discard');
 });
 
 test('chat', async ({ page, device, openCommunity, signInDemoMember, appLocale, t, capture }) => {
+  await stubSecondPostAsRemoved(page, '**/messages?limit=*');
   await openCommunity(await signInDemoMember('pebble'));
   await page.getByRole('tab', { name: t('community:sections.chat') }).tap();
-  const lounge = getButton(page, { en: 'Lounge', de: 'Wohnzimmer' }[appLocale]);
+  const lounge = getButton(page, LOUNGE_NAMES[appLocale]);
   await expect(lounge).toBeVisible();
   await capture('chat-rooms');
   await lounge.tap();
@@ -97,17 +156,61 @@ test('chat', async ({ page, device, openCommunity, signInDemoMember, appLocale, 
   await getButton(page, t('community:composer.send')).tap();
   await expect(page.getByText(t('community:errors.offline'))).toBeVisible();
   await capture('chat-room-offline');
+  await device.setSocketsAvailable(false);
+  await device.setOnline(true);
+  await expect(page.getByText(t('chat:polling'))).toBeVisible();
+  await capture('chat-room-reconnected');
+});
+
+test('empty room', async ({ page, openCommunity, signInDemoMember, appLocale, t, capture }) => {
+  await page.route('**/messages?*', (route) =>
+    route.fulfill({ json: { ...EMPTY_PAGE, sequence: 0, hasMoreChanges: false } }),
+  );
+  await openCommunity(await signInDemoMember('pebble'));
+  await page.getByRole('tab', { name: t('community:sections.chat') }).tap();
+  await getButton(page, LOUNGE_NAMES[appLocale]).tap();
+  await expect(page.getByText(t('chat:empty.title'))).toBeVisible();
+  await capture('chat-room-empty');
 });
 
 test('moderation', async ({ page, openCommunity, signInDemoMember, t, capture }) => {
   await openCommunity(await signInDemoMember('moderator'));
   await expect(getButton(page, DEMO_THREAD)).toBeVisible();
   await capture('forum-moderator');
+  await getButton(page, DEMO_THREAD).tap();
+  await getButton(page, t('community:menu.open', { name: 'Robin (demo)' }))
+    .first()
+    .tap();
+  await capture('moderation-post-menu');
+  await getButton(page, t('moderation:hide')).tap();
+  await capture('moderation-hide');
+  await getButton(page, t('cancel')).tap();
+  await getButton(page, t('back')).tap();
   await getButton(page, t('moderation:queue')).tap();
   await expect(page.getByRole('article').first()).toBeVisible();
   await capture('moderation-queue');
   await getButton(page, t('moderation:mute')).first().tap();
   await capture('moderation-mute');
+});
+
+test('empty queue', async ({ page, openCommunity, signInDemoMember, t, capture }) => {
+  await page.route('**/moderation/queue', (route) => route.fulfill({ json: EMPTY_PAGE }));
+  await openCommunity(await signInDemoMember('moderator'));
+  await expect(getButton(page, DEMO_THREAD)).toBeVisible();
+  await getButton(page, t('moderation:queue')).tap();
+  await expect(page.getByText(t('moderation:empty.title'))).toBeVisible();
+  await capture('moderation-queue-empty');
+});
+
+test('signing out offline', async ({ page, device, openCommunity, signInDemoMember, t, capture }) => {
+  await openCommunity(await signInDemoMember('pebble'));
+  await getButton(page, t('account:title')).tap();
+  await getButton(page, t('account:signOut.action')).tap();
+  await capture('account-sign-out');
+  await device.setOnline(false);
+  await getButton(page.getByRole('dialog'), t('account:signOut.action')).tap();
+  await expect(page.getByText(t('account:signOut.unconfirmedTitle'))).toBeInViewport();
+  await capture('account-signed-out-offline');
 });
 
 test('account', async ({ page, openCommunity, createMember, signInDemoMember, t, capture }) => {
@@ -116,6 +219,9 @@ test('account', async ({ page, openCommunity, createMember, signInDemoMember, t,
   await openCommunity(member);
   await getButton(page, t('account:title')).tap();
   await capture('account');
+  await getButton(page, t('account:profile.change')).tap();
+  await capture('account-name');
+  await getButton(page, t('close')).tap();
   await getButton(page, t('account:password.set')).tap();
   await capture('account-password');
   await getButton(page, t('close')).tap();
