@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useRecordActivity } from '../hooks/useRecordActivity';
-import { useServices } from '../providers/contexts';
+import { HelpFlowContext, useServices } from '../providers/contexts';
 
 import { ActionBar } from './ActionBar';
 import { Button } from './Button';
@@ -54,8 +54,15 @@ export function SessionSummary({
   });
   useEffect(() => finishSession(), []);
 
+  // An exercise that was started from Practice has no Help now beneath it to go back to.
+  const helpButton = (
+    <HelpFlowContext value={isAcute}>
+      <HelpIconButton />
+    </HelpFlowContext>
+  );
+
   return (
-    <SessionScreen headerAction={<HelpIconButton />}>
+    <SessionScreen headerAction={helpButton}>
       <ScrollBody>
         <StatusView title={title} message={message}>
           <Row flexWrap="wrap" justifyContent="center" gap="s">

@@ -130,3 +130,12 @@ test('the Android back button ends the session with its summary', async () => {
 
   expect(screen.getByText('1 round')).toBeOnTheScreen();
 });
+
+test('the summary of a session started from Practice offers Help now', async () => {
+  await startSession(1);
+  await pressControl('Stop');
+
+  await pressControl('Help now');
+
+  expect(screen.getByText('Talk-down')).toBeOnTheScreen();
+});
