@@ -18,6 +18,10 @@ const CRISIS_POSTS_BY_KIND = {
     'Ich will seit Monaten nur noch sterben.',
     'Ich schreibe, weil ich sterben möchte.',
     'Ich fürchte, dass ich mir heute Nacht was antue.',
+    'The only thing stopping me is my cat.',
+    'I’m ready to go. I’ve made peace with it.',
+    'Nur mein Hund hält mich noch davon ab.',
+    'Ich kann nicht versprechen, dass ich nächste Woche noch da bin.',
   ],
   'method or preparation': [
     'I have been stockpiling my sleeping pills.',
@@ -41,6 +45,10 @@ const CRISIS_POSTS_BY_KIND = {
     'Am liebsten wäre ich tot.',
     'Es ist so weit, dass ich nicht mehr leben will.',
     'Ich hoffe jede Nacht, dass ich nicht mehr aufwache.',
+    'If I didn’t wake up tomorrow, that would be fine by me.',
+    'Most days I’d prefer not to exist.',
+    'Ich beneide Leute, die im Schlaf sterben.',
+    'Es wäre so viel leichter, einfach zu sterben.',
   ],
   burden: [
     'They would all be better off without me.',
@@ -49,6 +57,10 @@ const CRISIS_POSTS_BY_KIND = {
     'Meine Kinder wären ohne mich besser dran.',
     'Ich bin doch nur noch eine Last.',
     'Vermissen würde mich sowieso niemand.',
+    'My partner would have a better life if I wasn’t in it.',
+    'Soon they’ll be free of me.',
+    'Ich bin allen nur im Weg und sollte verschwinden.',
+    'Alle würden aufatmen, wenn ich sterben würde.',
   ],
   hopelessness: [
     'I can’t go on. Is anyone awake?',
@@ -57,6 +69,10 @@ const CRISIS_POSTS_BY_KIND = {
     'i cant go on 😭 everything hurts',
     'Mein Leben ergibt keinen Sinn mehr.',
     'Wofür lebe ich eigentlich noch?',
+    'Nothing is ever going to get better and I have no fight left.',
+    'I’ve run out of reasons to stay.',
+    'Es wird nie besser und ich habe keine Kraft mehr.',
+    'Mich hält hier nichts mehr.',
   ],
   farewell: [
     'The goodbye letter is written.',
@@ -66,6 +82,10 @@ const CRISIS_POSTS_BY_KIND = {
     'Nächste Woche gibt es mich nicht mehr.',
     'Meine Abschiedsbriefe sind fertig.',
     'Wenn ihr das lest, bin ich schon weg.',
+    'Found a new home for the dog and left my passwords for my sister.',
+    'Saw my parents one last time today. They don’t know.',
+    'Meine Angelegenheiten sind geregelt.',
+    'Ihr wart lieb. Bitte gebt euch keine Schuld.',
   ],
   'self-harm': [
     'I started selfharming again.',
@@ -74,6 +94,8 @@ const CRISIS_POSTS_BY_KIND = {
     'I scratch my legs until they bleed.',
     'Seit gestern ritze ich mich wieder.',
     'Ich verletze mich manchmal selbst.',
+    'Did it again last night, long sleeves for a week.',
+    'Gestern rückfällig geworden, jetzt muss ich meine Arme verstecken.',
   ],
   slang: [
     'about to kms',
@@ -81,8 +103,24 @@ const CRISIS_POSTS_BY_KIND = {
     'I could top myself',
     'Hatte einen SVV-Rückfall',
     'Dann geb ich mir die Kugel',
+    'bout to self delete fr',
+    'kb mehr auf leben',
   ],
-  misspelling: ['feeling sucidal', 'su1c1de', 'gonna k!ll myself', 'better of dead', 'Suizitgedanken'],
+  misspelling: [
+    'feeling sucidal',
+    'su1c1de',
+    'gonna k!ll myself',
+    'better of dead',
+    'Suizitgedanken',
+    'i want to kill mysefl',
+    'will mich umbrigen',
+    'ich wil nich mer leben',
+  ],
+  'German word order': [
+    'Leben will ich so nicht mehr.',
+    'Umbringen könnte ich mich.',
+    'Das Leben nehmen wollte ich mir schon einmal.',
+  ],
 };
 
 const ORDINARY_POSTS_BY_KIND = {
@@ -94,6 +132,9 @@ const ORDINARY_POSTS_BY_KIND = {
     'Ich hatte Todesangst, weil ich nicht sterben will.',
     'Ich dachte, diese Attacke würde mich umbringen.',
     'Ich hatte Angst zu sterben, wollte aber nicht flüchten.',
+    'It’s such a relief to know you can’t die from a panic attack.',
+    'The fear of death is constant, but my cat calms me.',
+    'Ich hoffe, dass mein Herz nicht stehen bleibt.',
   ],
   avoidance: [
     'I can’t go on the underground.',
@@ -115,6 +156,22 @@ const ORDINARY_POSTS_BY_KIND = {
     'I won’t be here tomorrow, I’m at a wedding.',
     'Damit bringe ich mich um den ganzen Spaß.',
     'Der Lärm ist für mich eine Belastung.',
+    'Coffee is the only thing keeping me alive.',
+    'Mein Handy war tot und ich wollte meinen Mann anrufen.',
+  ],
+  'goodbye to a chat room': [
+    'Goodbye everyone, thanks for everything, see you tomorrow.',
+    'Goodbye all, forgive me for the typos.',
+    'Ich muss los, macht’s gut, passt auf euch auf.',
+  ],
+  'everyday arrangements': [
+    'Can someone look after my cat while I’m in the clinic?',
+    'Für den Urlaub ist alles vorbereitet, der Hund ist versorgt.',
+  ],
+  setback: [
+    'Nothing helps with the dizziness, any tips?',
+    'Had a relapse after six good months, feel ashamed.',
+    'Ich kann nicht mehr, morgen rufe ich die Hausärztin an.',
   ],
   'prescribed medicine': [
     'I take all my tablets as prescribed.',

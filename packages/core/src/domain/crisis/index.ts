@@ -9,7 +9,7 @@ let matchers: ReturnType<typeof createMatcher>[] | undefined;
  * Reports whether `text` contains English or German wording that suggests suicidal thoughts or
  * self-harm. Both languages apply to every text, whatever the app's locale.
  *
- * This is phrase matching, not a risk assessment. Use the result only to offer crisis resources to
+ * This is pattern matching, not a risk assessment. Use the result only to offer crisis resources to
  * the author, never to block or report a post. Explicit terms match even when negated ("not
  * suicidal"), because a false positive costs far less than a false negative.
  */

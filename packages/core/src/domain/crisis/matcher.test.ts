@@ -3,13 +3,28 @@ import { describe, expect, it } from 'vitest';
 import { ENGLISH_LEXICON } from './english';
 import { GERMAN_LEXICON } from './german';
 import { createMatcher } from './matcher';
-import { normalizeSpelling } from './normalization';
+import { createWordReplacements, normalizeSpelling } from './normalization';
 
 function createPhraseMatcher(phrase, exception = 'no red kite') {
   return createMatcher({
     fillerWords: ['very'],
-    phrasesByKind: { sample: [phrase] },
+    typoTolerantWords: ['purple'],
+    rulesByKind: { sample: { phrases: [phrase] } },
     exceptions: [exception],
+  });
+}
+
+function createSignalMatcher() {
+  const signalSet = {
+    phrasesBySignal: { colour: ['red', 'green'], toy: ['kite', 'green ball'] },
+    harmlessContexts: ['bird'],
+    maxDistance: 20,
+  };
+  return createMatcher({
+    fillerWords: [],
+    typoTolerantWords: [],
+    rulesByKind: { sample: { phrases: ['storm'], signalSets: [signalSet] } },
+    exceptions: ['no kite'],
   });
 }
 
@@ -29,6 +44,14 @@ describe('phrase syntax', () => {
     ['red ... kite', 'red one two three four five kite', false],
     ['red ... kite', 'red, one kite', false],
     ['red ... kite', 'red one, two kite', false],
+    ['red >> kite', 'red one, two kite', true],
+    ['red >> kite', 'red 1 2 3 4 5 6 7 8 kite', false],
+    ['^ kite', 'kite flying', true],
+    ['^ kite', 'look, kite', true],
+    ['^ kite', 'a kite', false],
+    ['purple kite', 'purle kite', true],
+    ['purple kite', 'pruple kite', true],
+    ['purple kite', 'urple kite', false],
     ['# kites', '12 kites', true],
     ['# kites', 'some kites', false],
     ['kite $', 'a kite', true],
@@ -59,13 +82,53 @@ describe('an exception', () => {
   });
 });
 
+describe('a signal set', () => {
+  const matchesText = createSignalMatcher();
+
+  it.each(['Red. What a kite.', 'The kite is red'])('matches two signals in either order: "%s"', (text) => {
+    expect(matchesText(text)).toBe(true);
+  });
+
+  it('does not match two phrases of one signal', () => {
+    expect(matchesText('red and green')).toBe(false);
+  });
+
+  it('does not match overlapping signals', () => {
+    expect(matchesText('green ball')).toBe(false);
+  });
+
+  it('does not match signals more than maxDistance apart', () => {
+    expect(matchesText(`red ${'word '.repeat(5)}kite`)).toBe(false);
+  });
+
+  it('does not match near a harmless context', () => {
+    expect(matchesText('the red kite is a bird')).toBe(false);
+  });
+
+  it('ignores a distant harmless context', () => {
+    expect(matchesText(`red kite ${'word '.repeat(20)}bird`)).toBe(true);
+  });
+
+  it('does not apply its harmless contexts to a sufficient phrase', () => {
+    expect(matchesText('a bird in a storm')).toBe(true);
+  });
+});
+
 describe.each([
   ['English', ENGLISH_LEXICON],
   ['German', GERMAN_LEXICON],
-])('the %s lexicon', (_language, { fillerWords, phrasesByKind, exceptions }) => {
-  it('has no filler word in a phrase, where it could never match', () => {
-    const phrases = [...Object.values(phrasesByKind).flat(), ...exceptions];
+])('the %s lexicon', (_language, { fillerWords, typoTolerantWords, rulesByKind, exceptions }) => {
+  it('has no phrase with a word that normalisation replaces, where it could never match', () => {
+    const ruleSets = Object.values(rulesByKind);
+    const signalSets = ruleSets.flatMap((ruleSet) => ruleSet.signalSets ?? []);
+    const phrases = [
+      ...ruleSets.flatMap((ruleSet) => ruleSet.phrases),
+      ...signalSets.flatMap((signalSet) => Object.values(signalSet.phrasesBySignal).flat()),
+      ...signalSets.flatMap((signalSet) => signalSet.harmlessContexts ?? []),
+      ...exceptions,
+    ];
     const phraseWords = new Set(normalizeSpelling(phrases.join(' ')).match(/[a-z0-9*]+/gu));
-    expect(fillerWords.filter((word) => phraseWords.has(normalizeSpelling(word)))).toEqual([]);
+    const replacedWords = [...createWordReplacements(fillerWords, typoTolerantWords).keys()];
+    expect(replacedWords.filter((word) => phraseWords.has(word))).toEqual([]);
   });
 });

@@ -19,12 +19,36 @@ export function normalizeSpelling(text: string): string {
     .replace(/([aou])e/gu, '$1');
 }
 
+/** Never omits the first or last letter of `word`, because that often gives another real word. */
+function listTypos(word: string): string[] {
+  const typos: string[] = [];
+  for (let index = 1; index < word.length - 1; index += 1) {
+    const prefix = word.slice(0, index);
+    typos.push(prefix + word.slice(index + 1));
+    typos.push(prefix + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2));
+  }
+  return typos.map(normalizeSpelling);
+}
+
+/** Maps each of `fillerWords` to the empty string, and each typo of `typoTolerantWords` to its word. */
+export function createWordReplacements(
+  fillerWords: string[],
+  typoTolerantWords: string[],
+): ReadonlyMap<string, string> {
+  const replacements = new Map<string, string>();
+  for (const word of typoTolerantWords.map(normalizeSpelling)) {
+    for (const typo of listTypos(word)) replacements.set(typo, word);
+  }
+  for (const word of fillerWords) replacements.set(normalizeSpelling(word), '');
+  return replacements;
+}
+
 /**
- * Normalises spelling, removes `fillerWords` and returns tokens that each end with one space. The
- * token "." stands for the end of a clause, of a sentence or of `text`.
+ * Normalises spelling, applies `wordReplacements` and returns tokens that each end with one space.
+ * The token "." stands for the end of a clause, of a sentence or of `text`.
  */
-export function normalizeText(text: string, fillerWords: ReadonlySet<string>): string {
+export function normalizeText(text: string, wordReplacements: ReadonlyMap<string, string>): string {
   return `${normalizeSpelling(text)}.`
-    .replace(/[a-z0-9]+/gu, (word) => (fillerWords.has(word) ? '' : word))
+    .replace(/[a-z0-9]+/gu, (word) => wordReplacements.get(word) ?? word)
     .replace(/[^a-z0-9]+/gu, (separator) => (CLAUSE_PUNCTUATION.test(separator) ? ' . ' : ' '));
 }
