@@ -87,6 +87,7 @@ test('a narrated recording replaces a download', async ({ page, device, appLocal
   await capture('meditations-outdated');
 
   await page.getByRole('button', { name: `${title}, ` }).tap();
+  await capture('meditation-narrated');
   await page.getByText(t('pointsEarned', { count: 10 })).waitFor();
   await capture('meditation-completed');
 });

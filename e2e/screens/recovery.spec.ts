@@ -1,4 +1,4 @@
-import { serializeStoredValue } from '@leeward/core';
+import { MAX_EXPOSURE_STEP_COUNT, serializeStoredValue } from '@leeward/core';
 import { buildStep, CLEARED_SCREENING } from '@leeward/core/src/testing/recoveryRecords';
 
 import { getItemTitle, readBundledContent } from '../support/content';
@@ -30,12 +30,22 @@ test('programme', async ({ page, openApp, tapControl, t, capture }) => {
   await capture('program-section');
 });
 
-test('finished programme and summary', async ({ openApp, tapControl, t, capture }) => {
+test('finished programme and summary', async ({ page, openApp, tapControl, t, capture }) => {
   await openApp({ storage: { settings, ...serializeCompletedTasks(45), ...serializeDiaryYear([]) } });
   await tapControl(new RegExp(`^${t('program:title')}`));
   await capture('program-finished');
   await tapControl(t('program:professionalHelp.action'));
   await capture('therapist-summary');
+
+  // The browser's file stand-in needs an object URL for each file that it writes.
+  await page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new Error('Injected write failure.');
+    };
+  });
+  await tapControl(t('therapistSummary:create'));
+  await page.getByText(t('therapistSummary:failed')).waitFor();
+  await capture('therapist-summary-failed');
 });
 
 test('first ladder step', async ({ page, openApp, tapControl, t, capture }) => {
@@ -95,6 +105,17 @@ test('ladder attempt', async ({ page, openApp, tapControl, t, capture }) => {
   await tapControl(t('exposureHierarchy:active.finish'));
   await tapControl(t('exposureHierarchy:outcome.answers.no'), 'radio');
   await capture('ladder-outcome');
+});
+
+test('a full and completed ladder', async ({ page, openApp, tapControl, t, capture }) => {
+  const steps = Array.from({ length: MAX_EXPOSURE_STEP_COUNT }, (_, index) =>
+    buildStep(index, { isCompleted: true }),
+  );
+  await openApp({ storage: { exposureSteps: serializeStoredValue(steps) } });
+  await tapControl(t('tabs.practice'), 'tab');
+  await tapControl(t('program:section'), 'tab');
+  await getButton(page, t('exposureHierarchy:title')).tap();
+  await capture('ladder-completed');
 });
 
 test('health checklist', async ({ page, openApp, tapControl, t, capture }) => {

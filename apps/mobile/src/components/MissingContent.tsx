@@ -3,7 +3,6 @@ import Compass from 'lucide-react-native/icons/compass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Box } from './Box';
 import { Button } from './Button';
 import { NavigationBar } from './NavigationBar';
 import { Screen } from './Screen';
@@ -19,9 +18,7 @@ export function MissingContent({ title, message }: { title: string; message: str
       <NavigationBar />
       <ScrollBody>
         <StatusView icon={Compass} title={title} message={message}>
-          <Box minWidth={160}>
-            <Button label={t('close')} onPress={() => navigation.goBack()} />
-          </Box>
+          <Button label={t('close')} onPress={() => navigation.goBack()} />
         </StatusView>
       </ScrollBody>
     </Screen>

@@ -48,7 +48,9 @@ export function StatusView({
       <Text color="textMuted" textAlign="center" marginBottom="m">
         {message}
       </Text>
-      {children}
+      <Box minWidth={180} maxWidth="100%" gap="s">
+        {children}
+      </Box>
     </Box>
   );
 }

@@ -87,7 +87,7 @@ async function listRoutesWithoutHelp(threadId?: number) {
     await advanceTime(REQUEST_DURATION_MS);
     const hasCrashed = screen.queryByText('This screen didn’t open') !== null;
     if (hasCrashed || !(await canOpenHelp())) routeNames.push(routeName);
-    await settleAfter(() => navigation.dispatch(StackActions.popToTop()));
+    await settleAfter(() => navigation.dispatch(StackActions.popTo('Tabs')));
   }
   return routeNames;
 }

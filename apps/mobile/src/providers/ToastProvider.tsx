@@ -7,7 +7,10 @@ import { createRequiredContext } from './createRequiredContext';
 
 const DURATION_MS = { confirmation: 3000, needsAttention: 8000 };
 
-const [ToastContext, useShowToast] = createRequiredContext<(toast: ToastContent) => void>('ToastContext');
+/** Replaces the current toast. Null only dismisses it. */
+type ShowToast = (toast: ToastContent | null) => void;
+
+const [ToastContext, useShowToast] = createRequiredContext<ShowToast>('ToastContext');
 
 export { useShowToast };
 

@@ -103,6 +103,17 @@ test('leeward://help opens Help now above Home', async () => {
   expect(screen.getByText('Leeward')).toBeOnTheScreen();
 });
 
+test('opening Help now dismisses an error from the previous screen', async () => {
+  const { storage } = await renderApp();
+  storage.failWrites(() => true);
+  await pressControl('I understand');
+  expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
+
+  await pressControl('Help now');
+
+  expect(screen.queryByText(/Couldn’t save/)).not.toBeOnTheScreen();
+});
+
 test('lists the favourite measures', async () => {
   await renderApp({
     storedValues: { progress: { ...EMPTY_PROGRESS, favouriteMeasureIds: ['ride-the-wave'] } },

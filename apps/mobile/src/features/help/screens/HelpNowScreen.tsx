@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -13,6 +13,7 @@ import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { Text } from '../../../components/Text';
 import { useIsCompact } from '../../../hooks/useIsCompact';
+import { useShowToast } from '../../../providers/ToastProvider';
 import { TOUCH_TARGET } from '../../../theme';
 import { MeasureShortcuts } from '../components/MeasureShortcuts';
 import { QuickBreathingCard } from '../components/QuickBreathingCard';
@@ -22,6 +23,10 @@ export function HelpNowScreen(): ReactNode {
   const { t } = useTranslation(['help', 'common', 'emergency']);
   const navigation = useNavigation();
   const isCompact = useIsCompact();
+  const showToast = useShowToast();
+
+  // An award or an error from the previous screen must not follow the user into an attack.
+  useEffect(() => showToast(null), [showToast]);
 
   return (
     <Screen>

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { Box } from '../../../components/Box';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { StatusView } from '../../../components/StatusView';
@@ -23,13 +22,11 @@ export function BackupProgress({ task, fraction }: BackupProgressProps): ReactNo
   return (
     <ScrollBody>
       <StatusView title={t(task)} message={t('keepOpen')}>
-        <Box width="70%">
-          {fraction === undefined ? (
-            <ActivityIndicator aria-label={t(task)} color={colors.primaryText} />
-          ) : (
-            <ProgressBar label={t(task)} fraction={fraction} />
-          )}
-        </Box>
+        {fraction === undefined ? (
+          <ActivityIndicator aria-label={t(task)} color={colors.primaryText} />
+        ) : (
+          <ProgressBar label={t(task)} fraction={fraction} />
+        )}
       </StatusView>
     </ScrollBody>
   );
