@@ -72,7 +72,7 @@ function listDocumentStores(stores: Stores): PersistentStore[] {
 
 function listHistoryStores(stores: Stores): PersistentStore[] {
   const { diary, points, exposureAttempts, interoceptiveTrials } = stores;
-  return [diary, points, exposureAttempts, interoceptiveTrials];
+  return [points, diary, exposureAttempts, interoceptiveTrials];
 }
 
 /** Lists the stores that hold the user's own records and preferences. */
@@ -81,12 +81,18 @@ export function listPersistentStores(stores: Stores): PersistentStore[] {
 }
 
 /** Loads the small documents first, so that the length of the history never delays Help now. */
-export async function loadStores(stores: Stores): Promise<void> {
-  const loadAll = (group: { load: () => Promise<unknown> }[]): Promise<unknown> =>
-    Promise.all(group.map((store) => store.load()));
+async function loadPersistentStores(stores: Stores): Promise<void> {
+  await Promise.all(listDocumentStores(stores).map((store) => store.load()));
+  // One history at a time, so that a tap waits for the validation of one month at most.
+  for (const store of listHistoryStores(stores)) await store.load();
+}
 
+export async function loadStores(stores: Stores): Promise<void> {
+  const { content, meditationDownloads, community } = stores;
   await Promise.all([
-    loadAll(listDocumentStores(stores)).then(() => loadAll(listHistoryStores(stores))),
-    loadAll([stores.content, stores.meditationDownloads, stores.community]),
+    loadPersistentStores(stores),
+    content.load(),
+    meditationDownloads.load(),
+    community.load(),
   ]);
 }
