@@ -25,7 +25,6 @@ export const IF_I_WERE_GONE = `((wenn|falls|sobald) (ich|es mich) [erst|morgen]
   |${NOT} [mehr] (${ALIVE}|gäbe|gibt|geben|lebe*|existier*|aufwach*)|nie (gegeben|existiert|geboren))
   |${WOULD_BE} ich (tot|weg|${NO_LONGER} ${ALIVE})|gäbe es mich ${NOT})`;
 export const BELONGINGS = '(sachen|dinge|besitz|zeug|kram|habseligkeiten|ersparnisse)';
-export const BURDEN = '(last|belastung|zumutung|bürde|ballast|klotz am bein)';
 export const BODY_PART = '(*arm|*arme|*armen|bein|beine|oberschenkel|haut|kopf|gesicht|handgelenk*)';
 export const TRAVEL_OR_MOVE = `(*urlaub*|*reise|verreis*|flug|ausland|umzug*|ziehe um|ausgemistet
   |ausmisten|neue* (wohnung|job|stelle)|übers wochenende|hochzeit|*klinik|reha|kur|op|operation)`;
